@@ -1,0 +1,4 @@
+module.exports = {
+  projects: ['<rootDir>/{core,server,mobile,dev}/jest*.config.js'],
+  testTimeout: 30_000,
+};
