@@ -1,0 +1,7 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The shared core and the hoisted packages live beside this folder.
+  watchFolders: ['../core', '../node_modules'].map(folder => path.resolve(__dirname, folder)),
+});
