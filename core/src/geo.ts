@@ -62,10 +62,20 @@ export function movedBy(from: Point, metres: { north?: number; east?: number }):
   };
 }
 
+/** The box that reaches so many degrees to each side of `centre`, as far as the globe allows. */
+export function boundsReaching(centre: Point, degrees: Point): Bounds {
+  const circlesGlobe = degrees.lng >= 180;
+  return {
+    west: circlesGlobe ? -180 : wrapLongitude(centre.lng - degrees.lng),
+    south: Math.max(-90, centre.lat - degrees.lat),
+    east: circlesGlobe ? 180 : wrapLongitude(centre.lng + degrees.lng),
+    north: Math.min(90, centre.lat + degrees.lat),
+  };
+}
+
 export function boundsAround(centre: Point, radiusM: number): Bounds {
-  const southWest = movedBy(centre, { north: -radiusM, east: -radiusM });
-  const northEast = movedBy(centre, { north: radiusM, east: radiusM });
-  return { west: southWest.lng, south: southWest.lat, east: northEast.lng, north: northEast.lat };
+  const scale = metresPerDegree(centre.lat);
+  return boundsReaching(centre, { lat: radiusM / scale.north, lng: radiusM / scale.east });
 }
 
 export function longitudeSpan({ west, east }: Bounds): number {

@@ -1,3 +1,4 @@
+export * from './coordinates';
 export * from './geo';
 export * from './history';
 export * from './limits';

@@ -34,6 +34,8 @@ export interface MapProps {
   placement?: { point: Point; radiusM: number; onMove(point: Point): void };
   /** The person's own position. The map never asks for it by itself. */
   position?: Position;
+  /** Room taken by floating controls. The map keeps its logo and scale clear of them. */
+  padding?: { top: number; bottom: number };
   /** Called when the map is first laid out and whenever it comes to rest. */
   onBoundsChange?(bounds: Bounds): void;
   onPress?(point: Point): void;
