@@ -1,0 +1,123 @@
+-- Up Migration
+
+-- A point on the WGS84 ellipsoid, in metres from the Earth's centre. Within 5 km the straight line
+-- between two of them is the geography distance to within a millimetre. An index can order by it,
+-- where a geography index orders on a sphere and would disagree with the distances shown.
+CREATE FUNCTION geocentric(lat float8, lng float8) RETURNS geometry
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN ST_MakePoint(
+  6378137 * cosd(lat) * cosd(lng) / sqrt(1 - 0.00669437999014 * sind(lat) ^ 2),
+  6378137 * cosd(lat) * sind(lng) / sqrt(1 - 0.00669437999014 * sind(lat) ^ 2),
+  6335439.327292829 * sind(lat) / sqrt(1 - 0.00669437999014 * sind(lat) ^ 2)
+);
+
+CREATE TABLE spots (
+  id uuid PRIMARY KEY,
+  created_by uuid REFERENCES profiles,
+  lat float8 NOT NULL CHECK (lat BETWEEN -90 AND 90),
+  lng float8 NOT NULL CHECK (lng BETWEEN -180 AND 180),
+  region_id text NOT NULL REFERENCES regions,
+  created_at timestamptz NOT NULL,
+  -- When the initial report was observed. No update is dated earlier, even once that one is gone.
+  found_at timestamptz NOT NULL,
+  hidden boolean NOT NULL DEFAULT false,
+
+  -- The fold of the spot's visible updates.
+  status text NOT NULL CHECK (status IN ('has_trash', 'cleared')),
+  cleared_at timestamptz CHECK ((cleared_at IS NOT NULL) = (status = 'cleared')),
+  last_update_at timestamptz NOT NULL,
+  update_count int NOT NULL,
+  description text,
+  description_by uuid,
+  photo_key text,
+  photo_by uuid,
+  photo_at timestamptz,
+  visitor_count int NOT NULL,
+  clear_count int NOT NULL,
+  littered_s bigint NOT NULL,
+  return_count int NOT NULL,
+  clear_s bigint NOT NULL,
+  periods json NOT NULL,
+
+  visible boolean NOT NULL GENERATED ALWAYS AS (NOT hidden AND update_count > 0) STORED
+);
+CREATE INDEX spots_near ON spots USING gist (geocentric(lat, lng) gist_geometry_ops_nd)
+  WHERE visible;
+CREATE INDEX spots_in_box ON spots USING gist (point(lng, lat))
+  INCLUDE (id, lat, lng, status, last_update_at) WHERE visible;
+CREATE INDEX spots_in_region ON spots (region_id, last_update_at, id) WHERE visible;
+CREATE INDEX spots_in_region_by_status ON spots (region_id, status, last_update_at, id)
+  WHERE visible;
+CREATE INDEX spots_by_creator ON spots (created_by);
+
+CREATE TABLE updates (
+  -- Chosen by the phone. An initial report has its spot's id, so one id can post only once.
+  id uuid PRIMARY KEY,
+  -- Orders the updates whose times are equal.
+  arrival bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
+  spot_id uuid NOT NULL REFERENCES spots,
+  author_id uuid REFERENCES profiles,
+  observed_at timestamptz NOT NULL,
+  created_at timestamptz NOT NULL,
+  edited_at timestamptz,
+  -- What it earned. Hiding leaves this alone: the update keeps its place under the limits.
+  points_awarded int NOT NULL,
+  hidden boolean NOT NULL DEFAULT false,
+  kind text NOT NULL CHECK (kind IN ('initial', 'revisit')),
+  status_reported text NOT NULL CHECK (status_reported IN ('has_trash', 'cleared', 'unchanged')),
+  text text NOT NULL,
+  photo_key text,
+  -- The change of status that it made, from the fold.
+  turn json
+);
+CREATE INDEX updates_in_history ON updates (spot_id, observed_at, arrival);
+CREATE INDEX updates_with_photos ON updates (spot_id, observed_at, arrival)
+  WHERE photo_key IS NOT NULL;
+CREATE INDEX updates_by_visitor ON updates (spot_id, author_id);
+CREATE INDEX updates_by_author ON updates (author_id, created_at, arrival);
+CREATE INDEX updates_that_scored ON updates (author_id, created_at) WHERE points_awarded > 0;
+CREATE UNIQUE INDEX updates_by_photo ON updates (photo_key) WHERE photo_key IS NOT NULL;
+
+-- A phone that lost a reply may send an update again after its author deleted it.
+CREATE TABLE deleted_updates (
+  id uuid PRIMARY KEY
+);
+
+CREATE TABLE saved_spots (
+  user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+  spot_id uuid NOT NULL REFERENCES spots ON DELETE CASCADE,
+  saved_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, spot_id)
+);
+CREATE INDEX saved_spots_by_spot ON saved_spots (spot_id);
+
+-- Counters of what is in public view, changed in the same transaction as the spot.
+
+CREATE TABLE region_totals (
+  region_id text PRIMARY KEY REFERENCES regions,
+  spot_count int NOT NULL,
+  open_count int NOT NULL,
+  clear_count int NOT NULL,
+  littered_s bigint NOT NULL
+) WITH (fillfactor = 50);
+
+CREATE TABLE region_months (
+  region_id text NOT NULL REFERENCES regions,
+  month text NOT NULL,
+  reports int NOT NULL,
+  PRIMARY KEY (region_id, month)
+) WITH (fillfactor = 50);
+
+CREATE TABLE map_cells (
+  level int NOT NULL,
+  y int NOT NULL,
+  x int NOT NULL,
+  spot_count int NOT NULL,
+  open_count int NOT NULL,
+  -- In millionths of a degree: whole numbers, so that adding and taking away never drifts.
+  lat_sum bigint NOT NULL,
+  lng_sum bigint NOT NULL,
+  -- The XOR of its spots' ids, which is the spot's own id when there is just one.
+  ids bit(128) NOT NULL,
+  PRIMARY KEY (level, y, x)
+) WITH (fillfactor = 85);
