@@ -1,0 +1,55 @@
+import { type ClientBase, Pool, type PoolClient, type PoolConfig, TypeOverrides, types } from 'pg';
+
+/** The pool, or one connection inside a transaction. */
+export type Queryable = Pick<ClientBase, 'query'>;
+
+const { INT8, TIMESTAMPTZ } = types.builtins;
+const parseDate: (text: string) => Date = types.getTypeParser(TIMESTAMPTZ);
+
+/** Rows come back in the form that replies use. */
+const replyTypes = new TypeOverrides();
+replyTypes.setTypeParser(INT8, Number);
+replyTypes.setTypeParser(TIMESTAMPTZ, text => parseDate(text).toISOString());
+
+export function createPool(connectionString: string, config?: PoolConfig): Pool {
+  const pool = new Pool({
+    connectionString,
+    // Compiling a query takes far longer than running any of ours.
+    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
+    types: replyTypes,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    ...config,
+  });
+  // A lost connection fails its own query and is replaced. Unheard, it would end the process.
+  const carryOn = () => {};
+  return pool.on('error', carryOn).on('connect', client => client.on('error', carryOn));
+}
+
+/** `work` must use only `tx`: waiting for a second connection can exhaust the pool. */
+export async function inTransaction<Result>(
+  pool: Pool,
+  work: (tx: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const tx = await pool.connect();
+  let broken = false;
+  try {
+    await tx.query('BEGIN');
+    const result = await work(tx);
+    await tx.query('COMMIT');
+    return result;
+  } catch (error) {
+    await tx.query('ROLLBACK').catch(() => (broken = true));
+    throw error;
+  } finally {
+    tx.release(broken);
+  }
+}
+
+/** The row of a statement that always gives one. */
+export function onlyRow<Row>({ rows: [row] }: { rows: Row[] }): Row {
+  if (row === undefined) {
+    throw new Error('The statement gave no row');
+  }
+  return row;
+}
