@@ -11,3 +11,4 @@ export * from './schemas/places';
 export * from './schemas/spots';
 export * from './schemas/stats';
 export * from './schemas/updates';
+export * from './communityRules';

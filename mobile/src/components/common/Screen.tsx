@@ -1,0 +1,100 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { space } from '../../styles/metrics';
+import { themedStyles } from '../../styles/theme';
+import { TitleBar, type TitleBarProps } from './TitleBar';
+
+export interface ScreenFrameProps extends TitleBarProps {
+  children: ReactNode;
+  /** The main action: fixed at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Drawn over the whole screen, as a `<Sheet>` is. */
+  overlay?: ReactNode;
+  /** False where the child scrolls or fills the screen by itself, as a list or a map does. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  onRefresh?(): unknown;
+}
+
+/** Every screen's frame. Back leaves the screen, unless `onBack` takes it over. */
+export function Screen({
+  title,
+  onBack,
+  actions,
+  children,
+  footer,
+  overlay,
+  scroll = true,
+  scrollRef,
+  onRefresh,
+}: ScreenFrameProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isPushed = useNavigationState(
+    state => state.type === 'stack' && state.routes[0]?.key !== key,
+  );
+  const insets = useScreenInsets();
+  const pull = usePullToRefresh(onRefresh);
+  useBackButton(onBack);
+
+  return (
+    <View style={styles.screen}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
+        <View
+          style={[
+            styles.fill,
+            {
+              paddingTop: insets.top,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+              paddingBottom: insets.bottom,
+            },
+          ]}
+        >
+          <TitleBar
+            title={title}
+            actions={actions}
+            onBack={onBack ?? (isPushed ? navigation.goBack : undefined)}
+          />
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={onRefresh && <RefreshControl {...pull} />}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+      {overlay}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.m, padding: space.m, paddingTop: space.xs },
+  footer: {
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: 12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+}));
