@@ -1,0 +1,44 @@
+import { monthOf, type Update } from '@tidyround/core';
+import type { Queryable } from './pool';
+
+// The ledger's totals are the last counters that a transaction locks. Call one of these
+// functions once, at its end, while holding the locks of the updates' spots.
+
+export type EarningUpdate = Pick<Update, 'id' | 'kind' | 'status_reported' | 'points_awarded'> & {
+  author_id: string;
+};
+
+/**
+ * Credits a new update to its author and to their present guild, which counts it even when it
+ * earned nothing. The caller holds the author's profile lock, so their guild cannot change.
+ */
+export async function recordAward(tx: Queryable, update: EarningUpdate, now: Date): Promise<void> {
+  await tx.query('SELECT record_award($1, $2, $3, $4, $5, $6)', [
+    update.id,
+    update.author_id,
+    monthOf(now),
+    update.points_awarded,
+    update.kind === 'initial',
+    update.status_reported === 'cleared',
+  ]);
+}
+
+async function countPoints(tx: Queryable, updateIds: string[], counted: boolean, now: Date) {
+  await tx.query('SELECT count_points($1, $2, $3)', [updateIds, counted, monthOf(now)]);
+}
+
+/** Takes hidden updates' points from the profile totals and the live month. Safe to repeat. */
+export function withdrawPoints(tx: Queryable, updateIds: string[], now: Date): Promise<void> {
+  return countPoints(tx, updateIds, false, now);
+}
+
+/** Gives back what `withdrawPoints` took. A finished month stays as it ended. Safe to repeat. */
+export function restorePoints(tx: Queryable, updateIds: string[], now: Date): Promise<void> {
+  return countPoints(tx, updateIds, true, now);
+}
+
+/** Takes deleted updates' points for good. A deletion cannot commit without this. */
+export async function erasePoints(tx: Queryable, updateIds: string[], now: Date): Promise<void> {
+  await withdrawPoints(tx, updateIds, now);
+  await tx.query('DELETE FROM points_entries WHERE update_id = ANY ($1)', [updateIds]);
+}
