@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { useTheme } from '../../styles/theme';
+import { MarkerText } from './MarkerText';
+import { clusterSize } from './sizes';
+
+/** Four characters at most: "950", "1.2k", "48k", "1.1M". */
+function shortCount(count: number): string {
+  if (count < 1000) return String(count);
+  const [value, unit] = count < 1e6 ? [count / 1000, 'k'] : [count / 1e6, 'M'];
+  return `${value < 10 ? Math.floor(value * 10) / 10 : Math.floor(value)}${unit}`;
+}
+
+export function ClusterBubble({ count }: { count: number }) {
+  const { colors } = useTheme();
+  const size = clusterSize(count);
+  return (
+    <View style={{ width: size, height: size }}>
+      <Svg width={size} height={size} viewBox="-24 -24 48 48">
+        <Circle r={24} fill={colors.primary} fillOpacity={0.35} />
+        <Circle r={18} fill={colors.link} stroke={colors.background} strokeWidth={2} />
+      </Svg>
+      <View style={[StyleSheet.absoluteFill, styles.centre]}>
+        <MarkerText color={colors.background} size={15}>
+          {shortCount(count)}
+        </MarkerText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { alignItems: 'center', justifyContent: 'center' },
+});
