@@ -1,0 +1,58 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
+import type { PhotoCheck } from '../../hooks/usePhotoCheck';
+import { space } from '../../styles/metrics';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { Column, Row } from '../common/Layout';
+import { Photo } from './Photo';
+
+/** A form's optional photo. Its screen also shows `<PhotoCheckSheet>`, as its overlay. */
+export function PhotoField({ value, check }: { value: string | null; check: PhotoCheck }) {
+  return (
+    <Column gap="xs">
+      <AppText variant="label">Photo (optional)</AppText>
+      {value ? (
+        <Card style={styles.attached}>
+          <Photo photo={value} label="Your photo" style={styles.photo} />
+          <Column grow gap="none">
+            <AppText variant="strong">Photo attached</AppText>
+            <AppText variant="secondary">Checked on this phone</AppText>
+          </Column>
+          <IconButton label="Remove photo" icon={X} tone="textSecondary" onPress={check.remove} />
+        </Card>
+      ) : (
+        <Row wrap>
+          <Button
+            compact
+            variant="secondary"
+            icon={Camera}
+            label="Camera"
+            spokenLabel="Take a photo with the camera"
+            onPress={() => check.pick('camera')}
+            style={styles.source}
+          />
+          <Button
+            compact
+            variant="secondary"
+            icon={Images}
+            label="Gallery"
+            spokenLabel="Choose from gallery"
+            onPress={() => check.pick('gallery')}
+            style={styles.source}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  attached: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: space.s },
+  photo: { width: 72, height: 72 },
+  source: { flexGrow: 1 },
+});
