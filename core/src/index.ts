@@ -9,6 +9,7 @@ export * from './time';
 export * from './schemas/accounts';
 export * from './schemas/fields';
 export * from './schemas/guilds';
+export * from './schemas/moderation';
 export * from './schemas/photos';
 export * from './schemas/places';
 export * from './schemas/rankings';

@@ -1,0 +1,61 @@
+import { flagReasonSchema, NOTE_LENGTH } from '@tidyround/core';
+import Ban from 'lucide-react-native/icons/ban';
+import { useController } from 'react-hook-form';
+import { useBlockCommand, useBlocks } from '../../hooks/useBlocks';
+import { useFlagForm } from '../../hooks/useFlagForm';
+import type { FlagSubject } from '../../hooks/useFlagSheet';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { FieldError } from '../common/FieldError';
+import { FormField } from '../common/FormField';
+import { RadioList } from '../common/RadioList';
+import { Sheet } from '../common/Sheet';
+import { REASON_WORDS } from './wording';
+
+const REASONS = flagReasonSchema.options.map(value => ({ value, label: REASON_WORDS[value] }));
+
+interface FlagSheetProps {
+  subject: FlagSubject;
+  /** A closed sheet keeps what was typed, since a stray swipe can close it. */
+  open: boolean;
+  onClose(): void;
+}
+
+export function FlagSheet({ subject, open, onClose }: FlagSheetProps) {
+  const { control, submit, sending, failure } = useFlagForm(subject, onClose);
+  const { field: reason, fieldState } = useController({ control, name: 'reason' });
+  const { setBlocked, busy } = useBlockCommand();
+  const { author } = subject;
+  const blocked = useBlocks().isBlocked(author?.id);
+  if (!open) return null;
+
+  return (
+    <Sheet title={`Flag this ${subject.target_type}`} onClose={onClose}>
+      <AppText variant="secondary">Only moderators see who sent a flag.</AppText>
+      <RadioList label="Reason" options={REASONS} value={reason.value} onChange={reason.onChange} />
+      <FieldError message={fieldState.error?.message} />
+      {reason.value === 'other' && (
+        <FormField
+          control={control}
+          name="note"
+          label="What is wrong?"
+          limit={NOTE_LENGTH.max}
+          multiline
+        />
+      )}
+      {failure && <Banner kind="error" message={failure.message} />}
+      <Button label="Send flag" busy={sending} onPress={submit} />
+      {author && (
+        <Button
+          variant={blocked ? 'link' : 'dangerLink'}
+          compact
+          icon={Ban}
+          label={`${blocked ? 'Unblock' : 'Block'} ${author.username}`}
+          busy={busy}
+          onPress={async () => (await setBlocked(author, !blocked)) && onClose()}
+        />
+      )}
+    </Sheet>
+  );
+}

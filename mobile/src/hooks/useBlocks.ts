@@ -1,0 +1,45 @@
+import { blocksReply, type Person } from '@tidyround/core';
+import { useCallback, useEffect } from 'react';
+import { moderationApi } from '../lib/moderation';
+import { toFailure, toLoadable, type Loadable } from './loadable';
+import { useStoredValue } from './useStoredValue';
+import { useToast } from './useToast';
+
+/** The list is kept on the phone, so that blocked people stay folded away without signal. */
+function useStoredBlocks() {
+  return useStoredValue('blocked-users', blocksReply.shape.users);
+}
+
+export function useBlocks() {
+  const [users] = useStoredBlocks();
+  const isBlocked = useCallback(
+    (userId: string | null | undefined) => users?.some(user => user.id === userId) ?? false,
+    [users],
+  );
+  return { isBlocked };
+}
+
+/** Reads the list from the server, and keeps the phone's copy the same. */
+export function useBlockedUsers(): Loadable<Person[]> {
+  const [stored, store] = useStoredBlocks();
+  const query = toLoadable(moderationApi.useBlocksQuery(), reply => reply.users);
+  useEffect(() => {
+    if (query.data) void store(query.data);
+  }, [query.data, store]);
+  return { ...query, data: query.data ?? stored };
+}
+
+export function useBlockCommand() {
+  const [send, { isLoading: busy }] = moderationApi.useSetBlockedMutation();
+  const toast = useToast();
+
+  /** Says how it went in a toast, and resolves true if it worked. */
+  async function setBlocked({ id, username }: Person, blocked: boolean) {
+    const { error } = await send({ userId: id, blocked });
+    if (error) toast(toFailure(error).message, 'error');
+    else toast(`${blocked ? 'Blocked' : 'Unblocked'} ${username}`);
+    return !error;
+  }
+
+  return { setBlocked, busy };
+}

@@ -1,0 +1,5 @@
+import { useAccount } from './useAccount';
+
+export function useIsSuspended(): boolean {
+  return useAccount().profile?.suspended ?? false;
+}
