@@ -1,0 +1,32 @@
+import type { ActivityPage, DeletionEffects, ScoringReply, UpdateReply } from '@tidyround/core';
+import { api, CONTRIBUTION_TAGS, withAskedAt, type Asked } from './api';
+import { pagedQuery } from './paging';
+
+export const updatesApi = api.injectEndpoints({
+  endpoints: build => ({
+    myUpdates: pagedQuery<ActivityPage, void>(build, {
+      query: () => ({ url: '/me/updates' }),
+      providesTags: ['Updates'],
+    }),
+    scoring: build.query<ScoringReply & Asked, void>({
+      query: () => ({ url: '/me/scoring' }),
+      transformResponse: withAskedAt<ScoringReply>,
+      providesTags: ['Updates'],
+    }),
+    update: build.query<UpdateReply, string>({
+      query: id => ({ url: `/updates/${id}` }),
+      providesTags: ['Updates'],
+    }),
+    deletionEffects: build.query<DeletionEffects, string>({
+      query: id => ({ url: `/updates/${id}/deletion-effects` }),
+    }),
+    editUpdate: build.mutation<UpdateReply, { id: string; text: string }>({
+      query: ({ id, text }) => ({ method: 'patch', url: `/updates/${id}`, data: { text } }),
+      invalidatesTags: CONTRIBUTION_TAGS,
+    }),
+    deleteUpdate: build.mutation<void, string>({
+      query: id => ({ method: 'delete', url: `/updates/${id}` }),
+      invalidatesTags: CONTRIBUTION_TAGS,
+    }),
+  }),
+});

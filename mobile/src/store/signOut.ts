@@ -1,0 +1,43 @@
+import { api } from '../lib/api';
+import { sweepOutboxFolder, trimPhotoCache } from '../offline/photoFiles';
+import { accountClosed, storageOf } from './account';
+import type { Thunk } from './types';
+
+function closeAccount(expired: boolean): Thunk {
+  return async (dispatch, _, { credentials, inTurn }) => {
+    await credentials.replace(null);
+    await inTurn(async () => {
+      dispatch(accountClosed({ expired }));
+      dispatch(api.util.resetApiState());
+    });
+  };
+}
+
+/** What the account has stored stays on the phone until it signs in again. */
+export function expireSignIn(): Thunk {
+  return closeAccount(true);
+}
+
+/** Removes all that the phone holds for the account, unsent reports included. */
+export function forgetAccount(): Thunk {
+  return async (dispatch, getState, context) => {
+    const accountId = getState().settings.account_id;
+    await dispatch(closeAccount(false));
+    if (!accountId) return;
+    await context.inTurn(async () => {
+      const account = storageOf(context.storage, accountId);
+      await Promise.all((await account.keys()).map(key => account.remove(key)));
+      await sweepOutboxFolder(context, 0);
+      await trimPhotoCache(context.files, 0);
+    });
+  };
+}
+
+/** Works without signal: the phone forgets its tokens whether or not the server hears of it. */
+export function signOut(): Thunk {
+  return (dispatch, _, { client, credentials }) => {
+    const data = { refresh_token: credentials.tokens()?.refresh_token };
+    client.request({ method: 'post', url: '/auth/sign-out', data }).catch(() => {});
+    return dispatch(forgetAccount());
+  };
+}

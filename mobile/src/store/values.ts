@@ -1,0 +1,41 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import type { KeyValueStorage } from '../device/storage';
+import { readRecords, recordFormat, storageUnder } from '../lib/records';
+import { accountClosed, accountOpened, withAccountStorage } from './account';
+import type { Thunk } from './types';
+
+const valueFormat = recordFormat(z.unknown());
+const valuesIn = (account: KeyValueStorage) => storageUnder(account, 'values');
+
+/** Small things that screens keep for one account, such as form drafts. */
+export const valuesSlice = createSlice({
+  name: 'values',
+  initialState: {} as Record<string, unknown>,
+  reducers: {
+    valueSet: (state, { payload }: PayloadAction<{ key: string; value: unknown }>) => {
+      state[payload.key] = payload.value;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(accountOpened, (_, { payload }) => payload.values)
+      .addCase(accountClosed, () => ({})),
+});
+
+export function readValues(account: KeyValueStorage) {
+  return readRecords(valuesIn(account), valueFormat.decode);
+}
+
+/** Resolves with whether the value reached storage. */
+export function storeValue(key: string, value: unknown): Thunk<Promise<boolean>> {
+  return dispatch => {
+    dispatch(valuesSlice.actions.valueSet({ key, value }));
+    const write = withAccountStorage(async account => {
+      if (value === undefined) await valuesIn(account).remove(key);
+      else await valuesIn(account).set(key, valueFormat.encode(value));
+      return true;
+    });
+    return dispatch(write).catch(() => false);
+  };
+}
