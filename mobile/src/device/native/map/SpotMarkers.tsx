@@ -1,0 +1,51 @@
+import type { Point } from '@tidyround/core';
+import { memo } from 'react';
+import type { LatLng } from 'react-native-maps';
+import { ClusterBubble } from '../../../components/markers/ClusterBubble';
+import { SpotPin } from '../../../components/markers/SpotPin';
+import type { MapPin } from '../../map';
+import { ANCHORS, DrawnMarker, LAYERS } from './DrawnMarker';
+import { toCoordinate } from './geometry';
+
+interface PinMarkerProps {
+  pin: MapPin;
+  onPress?(ids: string[]): void;
+  /** The clustering library merges the map's children that have this, unless `cluster` is false. */
+  coordinate: LatLng;
+  cluster: boolean;
+}
+
+export const PinMarker = memo(({ pin, coordinate, onPress }: PinMarkerProps) => (
+  <DrawnMarker
+    key={[pin.status, pin.waiting, pin.highlighted, pin.tag].join()}
+    label={pin.label}
+    coordinate={coordinate}
+    anchor={ANCHORS.tip}
+    zIndex={pin.highlighted ? LAYERS.highlighted : LAYERS.spots}
+    onPress={() => onPress?.([pin.id])}
+  >
+    <SpotPin {...pin} />
+  </DrawnMarker>
+));
+
+interface ClusterMarkerProps {
+  centre: Point;
+  count: number;
+  label: string;
+  onPress(): void;
+}
+
+export function ClusterMarker({ centre, count, label, onPress }: ClusterMarkerProps) {
+  return (
+    <DrawnMarker
+      key={count}
+      label={label}
+      coordinate={toCoordinate(centre)}
+      anchor={ANCHORS.centre}
+      zIndex={LAYERS.spots}
+      onPress={onPress}
+    >
+      <ClusterBubble count={count} />
+    </DrawnMarker>
+  );
+}
