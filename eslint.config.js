@@ -45,7 +45,7 @@ const forbid = (files, ...patterns) => ({
 });
 
 module.exports = [
-  { ignores: ['**/dist', '.dev', 'mobile/android', 'mobile/ios', 'test-results'] },
+  { ignores: ['**/dist', '.dev', 'mobile/android', 'mobile/ios', 'test-results', 'test/scratch'] },
   // The project holds no Flow code.
   ...reactNative.filter(config => !config.plugins?.['ft-flow']),
   {

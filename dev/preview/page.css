@@ -1,0 +1,29 @@
+@font-face {
+  font-family: Comfortaa-Bold;
+  src: url('../../mobile/src/assets/fonts/Comfortaa-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+  /* Unlike `hidden`, this stops the browser scrolling to a sheet that is still off the screen. */
+  overflow: clip;
+}
+
+/* A phone's scroll bars take no room, and its text fields have no focus ring of their own. */
+#root:not(:has(.workbench)) {
+  * {
+    scrollbar-width: none;
+  }
+
+  :is(input, textarea) {
+    outline: none;
+  }
+}
