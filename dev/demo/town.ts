@@ -11,8 +11,8 @@ export const TOWN = {
   },
   railway: 'M-1500-380C-700-470 300-560 1500-860',
   mainRoads: [
-    { name: 'High Street', path: 'M-1400-60C-700-110-300 20 0 0S700-170 1200-200' },
-    { name: 'Bridge Street', path: 'M-120 1500C-40 800 30 400 0 0S-60-700 40-1100' },
+    { name: 'High Street', path: 'M-1500-60C-700-110-300 20 0 0S700-170 1500-200' },
+    { name: 'Bridge Street', path: 'M-120 1500C-40 800 30 400 0 0S-60-700 90-1500' },
   ],
   streets: [
     { name: 'Station Road', path: 'M-520-350C-250-390 150-420 560-510' },
@@ -23,7 +23,7 @@ export const TOWN = {
     { name: 'School Lane', path: 'M220-445C240-300 270-100 280 225' },
     { name: 'Wharf Road', path: 'M10 250C200 260 420 190 610 110' },
     { name: 'Tanner Street', path: 'M7 125C200 115 420 40 612-10' },
-    { name: 'Glebe Close', path: 'M-240-8C-235-120-250-260-265-380' },
+    { name: 'Glebe Close', path: 'M-265-380C-250-260-235-120-240-8' },
     { name: 'Meadow View', path: 'M-560 430C-380 400-200 480-5 500' },
     { name: 'Ferry Road', path: 'M-5 500C200 510 420 430 640 350' },
     { name: 'Hazel Grove', path: 'M-350 432C-380 560-330 690-25 700' },

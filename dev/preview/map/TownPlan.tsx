@@ -53,7 +53,10 @@ export function TownPlan({ view: { map, zoom } }: { view: View }) {
             <g key={name}>
               <path id={id + index} d={path} />
               <text>
-                <textPath href={`#${id}${index}`} startOffset="60%">
+                <textPath
+                  href={`#${id}${index}`}
+                  startOffset={index > TOWN.mainRoads.length ? '74%' : '63%'}
+                >
                   {name}
                 </textPath>
               </text>

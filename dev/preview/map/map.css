@@ -9,7 +9,7 @@
   inset: 0;
   z-index: 0;
   background: var(--land);
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, 'Segoe UI', Roboto, sans-serif;
 
   &[data-dark='true'] {
     color-scheme: dark;
@@ -48,8 +48,12 @@
 
   .marker {
     position: absolute;
+    display: flex;
     width: max-content;
     pointer-events: none;
+  }
+  .marker svg {
+    z-index: auto;
   }
   .marker button {
     display: flex;
