@@ -1,5 +1,5 @@
 import { createAction, createSlice, current, type Draft } from '@reduxjs/toolkit';
-import type { SpotDetail, SpotPage, Update } from '@tidyround/core';
+import type { Spot, SpotDetail, SpotPage, Update } from '@tidyround/core';
 import type { Asked } from '../lib/api';
 import { spotsApi, type SpotSource } from '../lib/spots';
 import { updatesApi } from '../lib/updates';
@@ -11,6 +11,7 @@ import {
   withPosted,
   withSaved,
   withSpotGone,
+  withSpots,
   withUpdate,
 } from './cacheChanges';
 import { EMPTY_CACHE, withinLimits, type Cache } from './cacheTables';
@@ -22,6 +23,7 @@ export const listFetched = createAction<{ source: SpotSource; pages: (SpotPage &
   'cache/listFetched',
 );
 export const detailFetched = createAction<At<{ detail: SpotDetail }>>('cache/detailFetched');
+export const matchesFound = createAction<At<{ spots: Spot[] }>>('cache/matchesFound');
 export const spotGone = createAction<At<{ id: string }>>('cache/spotGone');
 export const savedChanged = createAction<At<{ id: string; saved: boolean }>>('cache/savedChanged');
 export const updateEdited = createAction<At<{ update: Update }>>('cache/updateEdited');
@@ -54,6 +56,10 @@ export const cacheSlice = createSlice({
       .addCase(
         detailFetched,
         change((cache, { payload }) => withDetail(cache, payload.detail, payload.at)),
+      )
+      .addCase(
+        matchesFound,
+        change((cache, { payload }) => withSpots(cache, payload.spots, payload.at)),
       )
       .addCase(
         spotGone,

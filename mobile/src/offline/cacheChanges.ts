@@ -16,7 +16,7 @@ import { knownSpots } from './known';
 import { isWithin, rankIn, reachOf } from './sources';
 import { inHistory, stateOf, stepWith, summaryOf } from './steps';
 
-function withSpots(cache: Cache, spots: readonly Spot[], at: number): Cache {
+export function withSpots(cache: Cache, spots: readonly Spot[], at: number): Cache {
   // A distance holds for one position only, and no position is stored.
   const entries = spots.map(spot => [spot.id, { ...spot, distance_m: undefined }] as const);
   return { ...cache, spots: put(cache.spots, entries, at) };

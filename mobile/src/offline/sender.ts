@@ -3,6 +3,7 @@ import { api, CONTRIBUTION_TAGS } from '../lib/api';
 import { OFFLINE, toFailure, type ApiFailure } from '../lib/failure';
 import { selectReachable } from '../store/connection';
 import { oneAtATime, type Job } from '../store/jobs';
+import { matchesFound } from './cache';
 import { advance, PHOTO_MISSING } from './delivery';
 import type { OutboxItem } from './item';
 import { selectItems, selectQueue } from './outbox';
@@ -76,6 +77,7 @@ export const sendOutbox: Job = tools => {
       if (selectReachable(getState())) rest(EVERY_ITEM, PAUSE_MS);
       return;
     }
+    if (failure.spots) dispatch(matchesFound({ spots: failure.spots, at: tools.stamp() }));
     if (failure.code === 'suspended') {
       for (const item of selectItems(getState())) {
         await dispatch(noteOnItem(item.id, latest => afterFailure(latest, failure)));

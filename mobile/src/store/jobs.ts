@@ -16,9 +16,9 @@ export type Job = (tools: JobTools) => void;
 
 export function startJobs(jobs: readonly Job[], store: AppStore, signal: AbortSignal): void {
   const { dispatch, getState } = store;
-  const onStop = (cleanUp: () => unknown) => signal.addEventListener('abort', () => cleanUp());
-  const timers = new Set<() => void>();
-  onStop(() => timers.forEach(callOff => callOff()));
+  const cleanUps = new Set<() => unknown>();
+  const onStop = (cleanUp: () => unknown) => cleanUps.add(cleanUp);
+  signal.addEventListener('abort', () => cleanUps.forEach(cleanUp => cleanUp()));
 
   const tools: JobTools = {
     ...dispatch((_, __, context) => context),
@@ -44,9 +44,9 @@ export function startJobs(jobs: readonly Job[], store: AppStore, signal: AbortSi
       }, delayMs);
       function callOff() {
         clearTimeout(timer);
-        timers.delete(callOff);
+        cleanUps.delete(callOff);
       }
-      timers.add(callOff);
+      onStop(callOff);
       if (signal.aborted) callOff();
       return callOff;
     },

@@ -49,6 +49,6 @@ export async function runStore(store: AppStore, signal: AbortSignal): Promise<vo
       dispatch(api.util.resetApiState());
     });
   };
-  const sweep: Job = tools => void tools.inTurn(() => sweepOutboxFolder(tools, DAY_MS));
+  const sweep: Job = tools => tools.inTurn(() => sweepOutboxFolder(tools, DAY_MS));
   startJobs([storeSettings, followConnection, followAccount, sweep], store, signal);
 }
