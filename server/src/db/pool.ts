@@ -4,12 +4,17 @@ import { type ClientBase, Pool, type PoolClient, type PoolConfig, TypeOverrides,
 export type Queryable = Pick<ClientBase, 'query'>;
 
 const { INT8, TIMESTAMPTZ } = types.builtins;
-const parseDate: (text: string) => Date = types.getTypeParser(TIMESTAMPTZ);
+
+/** From `2026-03-01 09:30:00.25+00`. A page holds 150 times, and going through Date is slow. */
+function isoTime(text: string): string {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
 
 /** Rows come back in the form that replies use. */
 const replyTypes = new TypeOverrides();
 replyTypes.setTypeParser(INT8, Number);
-replyTypes.setTypeParser(TIMESTAMPTZ, text => parseDate(text).toISOString());
+replyTypes.setTypeParser(TIMESTAMPTZ, isoTime);
 
 export function createPool(connectionString: string, config?: PoolConfig): Pool {
   const pool = new Pool({

@@ -21,7 +21,9 @@ export function smsGateway(url: string): SmsSender {
       });
       await response.body?.cancel();
       if (!response.ok) {
-        throw new Error(`The SMS gateway answered ${response.status}`);
+        throw Object.assign(new Error('The SMS gateway refused the message'), {
+          responseCode: response.status,
+        });
       }
     },
   };

@@ -1,11 +1,35 @@
 import { regionRoutes } from './regions';
+import { authRoutes } from './auth';
+import { accountDeletionRoutes } from './accountDeletion';
+import { blockRoutes } from './blocks';
+import { moderationRoutes } from './moderation';
+import { guildRoutes } from './guilds';
+import { photoRoutes } from './photos';
+import { profileRoutes } from './profiles';
+import { rankingRoutes } from './rankings';
 import type { Route } from './route';
+import { savedRoutes } from './saved';
+import { spotRoutes } from './spots';
+import { statsRoutes } from './stats';
 import { systemRoutes } from './system';
+import { updateRoutes } from './updates';
 
 /** Every route, under the heading that it has in the OpenAPI file. */
 export const routesByTopic: Record<string, Route[]> = {
   Regions: regionRoutes,
   System: systemRoutes,
+  'Sign-in': authRoutes,
+  Profile: profileRoutes,
+  Spots: spotRoutes,
+  Updates: updateRoutes,
+  Saved: savedRoutes,
+  Statistics: statsRoutes,
+  Rankings: rankingRoutes,
+  Guilds: guildRoutes,
+  Photos: photoRoutes,
+  Moderation: moderationRoutes,
+  Blocks: blockRoutes,
+  'Account deletion': accountDeletionRoutes,
 };
 
 export const routes = Object.values(routesByTopic).flat();

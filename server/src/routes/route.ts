@@ -11,7 +11,11 @@ interface Contract<Level extends Access, Params, Query, Body, Reply> extends Acc
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;
+  /** Describes a multipart body, which the handler reads itself. */
+  form?: z.ZodType;
   reply?: z.ZodType<Reply>;
+  /** JSON when left out. */
+  replyType?: 'image/jpeg' | 'text/html';
   /** The statuses of success, the usual one first. Left out: 200 with a reply, 204 without. */
   statuses?: [number, ...number[]];
   /** The route's own refusals, for the OpenAPI file: `{ 409: ['guild_full'] }`. */
@@ -55,10 +59,11 @@ export function route<Level extends Access, Params, Query, Body, Reply = void>({
         request,
         response,
       } as Call<Level, Params, Query, Body>);
-      const answer = result instanceof Answer ? result : new Answer(result, 'json');
+      const answer = result instanceof Answer ? result : new Answer(result);
       response
         .status(answer.status ?? statuses[0])
-        .type(answer.contentType)
+        .type(contract.replyType ?? 'application/json')
+        .set('Cache-Control', 'no-store')
         .send(answer.body);
     },
   };

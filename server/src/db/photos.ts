@@ -1,0 +1,63 @@
+import type { Queryable } from './pool';
+import type { Member } from './signIns';
+import { updateVisibleTo } from './visibility';
+
+export interface PhotoClaim {
+  key: string;
+  ownerId: string;
+  updateId: string;
+}
+
+export async function queueRemoval(db: Queryable, key: string, dueAt: Date) {
+  await db.query('INSERT INTO photo_removals (key, due_at) VALUES ($1, $2)', [key, dueAt]);
+}
+
+/** Records the upload and, in the same statement, calls off the removal of its files. */
+export async function insertPhoto(db: Queryable, key: string, ownerId: string, now: Date) {
+  await db.query(
+    `WITH spared AS (DELETE FROM photo_removals WHERE key = $1)
+     INSERT INTO photos (key, owner_id, created_at) VALUES ($1, $2, $3)`,
+    [key, ownerId, now],
+  );
+}
+
+export async function attachPhoto(tx: Queryable, { key, ownerId, updateId }: PhotoClaim) {
+  const { rowCount } = await tx.query(
+    'UPDATE photos SET update_id = $3 WHERE key = $1 AND owner_id = $2 AND update_id IS NULL',
+    [key, ownerId, updateId],
+  );
+  return rowCount === 1;
+}
+
+export async function canSeePhoto(db: Queryable, key: string, viewer: Member): Promise<boolean> {
+  const { rowCount } = await db.query(
+    `SELECT FROM photos p
+     WHERE p.key = $1 AND (p.owner_id = $2 OR EXISTS (
+       SELECT FROM updates u JOIN spots s ON s.id = u.spot_id
+       WHERE u.id = p.update_id AND ${updateVisibleTo('$2', '$3')}))`,
+    [key, viewer.id, viewer.role === 'moderator'],
+  );
+  return rowCount === 1;
+}
+
+export async function deletePhotos(tx: Queryable, keys: string[]) {
+  await tx.query('DELETE FROM photos WHERE key = ANY ($1)', [keys]);
+}
+
+export async function deleteUnattachedPhotos(db: Queryable, uploadedBefore: Date) {
+  await db.query('DELETE FROM photos WHERE update_id IS NULL AND created_at <= $1', [
+    uploadedBefore,
+  ]);
+}
+
+export async function dueRemovals(db: Queryable, now: Date): Promise<string[]> {
+  const { rows } = await db.query<{ key: string }>(
+    'SELECT key FROM photo_removals WHERE due_at <= $1',
+    [now],
+  );
+  return rows.map(({ key }) => key);
+}
+
+export async function finishRemoval(db: Queryable, key: string) {
+  await db.query('DELETE FROM photo_removals WHERE key = $1', [key]);
+}

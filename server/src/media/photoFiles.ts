@@ -1,0 +1,32 @@
+import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { PhotoSize } from '@tidyround/core';
+import { SetupProblem } from '../errors';
+import type { Renditions } from './jpeg';
+
+const SIZES: PhotoSize[] = ['full', 'thumb'];
+
+const pathOf = (folder: string, key: string, size: PhotoSize) => join(folder, `${key}.${size}.jpg`);
+
+export async function preparePhotoFolder(folder: string): Promise<void> {
+  try {
+    await mkdir(folder, { recursive: true });
+    await access(folder, constants.W_OK);
+  } catch {
+    throw new SetupProblem(`PHOTO_DIR: ${folder} must be a folder that the server can write to.`);
+  }
+}
+
+export async function writePhotoFiles(folder: string, key: string, renditions: Renditions) {
+  await Promise.all(
+    SIZES.map(size => writeFile(pathOf(folder, key, size), renditions[size], { flush: true })),
+  );
+}
+
+export function readPhotoFile(folder: string, key: string, size: PhotoSize): Promise<Buffer> {
+  return readFile(pathOf(folder, key, size));
+}
+
+export async function removePhotoFiles(folder: string, key: string) {
+  await Promise.all(SIZES.map(size => rm(pathOf(folder, key, size), { force: true })));
+}
