@@ -121,3 +121,30 @@ CREATE TABLE map_cells (
   ids bit(128) NOT NULL,
   PRIMARY KEY (level, y, x)
 ) WITH (fillfactor = 85);
+
+-- Adds one spot's changes to the counters. Every transaction locks them last and in this order:
+-- cells from the finest level up, the region's totals, its months.
+CREATE FUNCTION add_to_counters(cells json, totals json, months json)
+RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO map_cells AS cell
+  SELECT * FROM json_populate_recordset(NULL::map_cells, cells) ORDER BY level DESC
+  ON CONFLICT (level, y, x) DO UPDATE
+    SET spot_count = cell.spot_count + excluded.spot_count,
+        open_count = cell.open_count + excluded.open_count,
+        lat_sum = cell.lat_sum + excluded.lat_sum,
+        lng_sum = cell.lng_sum + excluded.lng_sum,
+        ids = cell.ids # excluded.ids;
+
+  INSERT INTO region_totals AS total
+  SELECT * FROM json_populate_recordset(NULL::region_totals, totals)
+  ON CONFLICT (region_id) DO UPDATE
+    SET spot_count = total.spot_count + excluded.spot_count,
+        open_count = total.open_count + excluded.open_count,
+        clear_count = total.clear_count + excluded.clear_count,
+        littered_s = total.littered_s + excluded.littered_s;
+
+  INSERT INTO region_months AS total
+  SELECT * FROM json_populate_recordset(NULL::region_months, months) ORDER BY month
+  ON CONFLICT (region_id, month) DO UPDATE SET reports = total.reports + excluded.reports;
+END $$;

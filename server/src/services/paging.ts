@@ -1,0 +1,54 @@
+import { PAGE_SIZE } from '@tidyround/core';
+import { z } from 'zod';
+import type { ArrivalKey, Arrived } from '../db/updateReads';
+import { InvalidRequest } from '../errors';
+
+/** A time in a cursor. PostgreSQL has no year 0. */
+export const cursorTime = z.iso.datetime({ precision: 3 }).regex(/^(?!0000)/);
+
+function readCursor<Key>(cursor: string, keySchema: z.ZodType<Key>): Key {
+  try {
+    return keySchema.parse(
+      JSON.parse(Buffer.from(z.base64url().parse(cursor), 'base64url').toString()),
+    );
+  } catch {
+    throw new InvalidRequest('cursor', 'Send the next_cursor of the page before, unchanged');
+  }
+}
+
+/**
+ * One page of a list. A cursor holds the sort key of the row before, so rows that change
+ * meanwhile make no other row repeat or go missing. `read` gives up to `PAGE_LIMIT` rows.
+ */
+export async function readPage<Row, Key>(
+  cursor: string | undefined,
+  order: { keySchema: z.ZodType<Key>; keyOf(row: NoInfer<Row>): NoInfer<Key> },
+  read: (after?: Key) => Promise<Row[]>,
+): Promise<{ rows: Row[]; next_cursor: string | null }> {
+  const found = await read(cursor === undefined ? undefined : readCursor(cursor, order.keySchema));
+  const rows = found.slice(0, PAGE_SIZE);
+  const last = found.length > PAGE_SIZE && rows.at(-1);
+  return {
+    rows,
+    next_cursor: last ? Buffer.from(JSON.stringify(order.keyOf(last))).toString('base64url') : null,
+  };
+}
+
+const arrivalKey = z.tuple([cursorTime, z.int()]);
+
+/** One page of updates that are ordered by `time`, and then by arrival. */
+export async function readUpdatePage<Time extends string, Row extends Record<Time, string>>(
+  cursor: string | undefined,
+  time: Time,
+  read: (after?: ArrivalKey) => Promise<Arrived<Row>[]>,
+): Promise<{ updates: Row[]; next_cursor: string | null }> {
+  const { rows, next_cursor } = await readPage(
+    cursor,
+    { keySchema: arrivalKey, keyOf: (row): ArrivalKey => [row[time], row.arrival] },
+    read,
+  );
+  return {
+    updates: rows.map(row => Object.assign<Row, object>(row, { arrival: undefined })),
+    next_cursor,
+  };
+}
