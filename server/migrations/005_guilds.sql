@@ -8,14 +8,16 @@ CREATE TABLE guilds (
   created_at timestamptz NOT NULL
 );
 
+-- Puts joining and earning in one order. Unlike times it has no ties and needs no clocks to agree.
+CREATE SEQUENCE guild_arrivals;
+
 -- The primary key allows one guild per user, and the numbered seats at most seven members.
 CREATE TABLE guild_members (
   user_id uuid PRIMARY KEY REFERENCES profiles,
   guild_id uuid NOT NULL REFERENCES guilds,
   seat smallint NOT NULL CHECK (seat BETWEEN 1 AND 7),
   joined_at timestamptz NOT NULL,
-  -- Seniority. Unlike joined_at it has no ties and needs no two clocks to agree.
-  arrival bigint GENERATED ALWAYS AS IDENTITY,
+  arrival bigint NOT NULL DEFAULT nextval('guild_arrivals'),
   UNIQUE (guild_id, seat),
   UNIQUE (guild_id, user_id)
 );
@@ -28,6 +30,5 @@ ALTER TABLE guilds ADD CONSTRAINT guilds_owner_is_member
 -- Kept until the removed member has read the notice or is in a guild again.
 CREATE TABLE guild_removals (
   user_id uuid PRIMARY KEY REFERENCES profiles ON DELETE CASCADE,
-  guild_name text NOT NULL,
-  removed_at timestamptz NOT NULL
+  guild_name text NOT NULL
 );

@@ -8,6 +8,8 @@ CREATE TABLE points_entries (
   user_id uuid REFERENCES profiles ON DELETE SET NULL,
   -- The author's guild at the time. It may have ended since.
   guild_id uuid,
+  earned_at timestamptz NOT NULL,
+  arrival bigint NOT NULL DEFAULT nextval('guild_arrivals'),
   month text COLLATE "C" NOT NULL,
   points integer NOT NULL CHECK (points >= 0),
   is_initial boolean NOT NULL,
@@ -16,6 +18,8 @@ CREATE TABLE points_entries (
   counts boolean NOT NULL DEFAULT true
 );
 CREATE INDEX points_entries_by_user ON points_entries (user_id);
+CREATE INDEX points_entries_by_guild ON points_entries (guild_id, earned_at, arrival)
+  INCLUDE (update_id, user_id) WHERE guild_id IS NOT NULL AND counts;
 CREATE INDEX points_entries_cleared_by_guild ON points_entries (guild_id, month) INCLUDE (update_id)
   WHERE guild_id IS NOT NULL AND reports_cleared AND counts;
 
@@ -26,6 +30,8 @@ CREATE TABLE user_months (
   points integer NOT NULL CHECK (points >= 0),
   -- The month's part of the profile total, which later deletions and hiding still change.
   points_kept integer NOT NULL CHECK (points_kept >= 0),
+  -- Orders equal scores, and keeps their order when an account is deleted.
+  arrival bigint GENERATED ALWAYS AS IDENTITY,
   UNIQUE (user_id, month)
 );
 CREATE INDEX user_months_ranking ON user_months (month, points);
@@ -58,13 +64,15 @@ RETURNS TABLE (points_total integer, points_month integer) LANGUAGE sql STABLE A
 $$;
 
 CREATE FUNCTION record_award(
-  earned_by uuid, author uuid, live_month text, earned integer, initial boolean, cleared boolean
+  earned_by uuid, author uuid, received_at timestamptz, live_month text,
+  earned integer, initial boolean, cleared boolean
 ) RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
   guild uuid := (SELECT guild_id FROM guild_members WHERE user_id = author);
 BEGIN
-  INSERT INTO points_entries (update_id, user_id, guild_id, month, points, is_initial, reports_cleared)
-  VALUES (earned_by, author, guild, live_month, earned, initial, cleared);
+  INSERT INTO points_entries
+    (update_id, user_id, guild_id, earned_at, month, points, is_initial, reports_cleared)
+  VALUES (earned_by, author, guild, received_at, live_month, earned, initial, cleared);
 
   INSERT INTO user_months AS total VALUES (author, live_month, earned, earned)
   ON CONFLICT (user_id, month) DO UPDATE

@@ -1,8 +1,9 @@
 import { monthOf, type Update } from '@tidyround/core';
 import type { Queryable } from './pool';
+import { rowsOf } from './statement';
 
-// The ledger's totals are the last counters that a transaction locks. Call one of these
-// functions once, at its end, while holding the locks of the updates' spots.
+// The ledger's totals are counters: a transaction changes them once, after locking the updates'
+// spots and before the map's and regions' counters.
 
 export type EarningUpdate = Pick<Update, 'id' | 'kind' | 'status_reported' | 'points_awarded'> & {
   author_id: string;
@@ -13,9 +14,10 @@ export type EarningUpdate = Pick<Update, 'id' | 'kind' | 'status_reported' | 'po
  * earned nothing. The caller holds the author's profile lock, so their guild cannot change.
  */
 export async function recordAward(tx: Queryable, update: EarningUpdate, now: Date): Promise<void> {
-  await tx.query('SELECT record_award($1, $2, $3, $4, $5, $6)', [
+  await rowsOf(tx, 'SELECT record_award($1, $2, $3, $4, $5, $6, $7)', [
     update.id,
     update.author_id,
+    now,
     monthOf(now),
     update.points_awarded,
     update.kind === 'initial',
