@@ -6,9 +6,11 @@ const shippedAsModules = [
   '@shopify',
   '@reduxjs',
   'immer',
+  'kdbush',
   'lucide-react-native',
   'react-redux',
   'standard-navigation',
+  'supercluster',
 ];
 
 module.exports = {

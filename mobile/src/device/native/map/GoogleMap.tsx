@@ -26,7 +26,7 @@ export function GoogleMap(props: MapProps) {
           key={pin.id}
           pin={pin}
           coordinate={toCoordinate(pin)}
-          cluster={!pin.highlighted}
+          cluster={pin.highlighted ? false : undefined}
           onPress={onPinsPress}
         />
       )),

@@ -10,9 +10,10 @@ import { toCoordinate } from './geometry';
 interface PinMarkerProps {
   pin: MapPin;
   onPress?(ids: string[]): void;
-  /** The clustering library merges the map's children that have this, unless `cluster` is false. */
+  /** The clustering library merges the map's children that have this. */
   coordinate: LatLng;
-  cluster: boolean;
+  /** Keeps the pin apart. With `true` the library would take the pin itself for a cluster. */
+  cluster?: false;
 }
 
 export const PinMarker = memo(({ pin, coordinate, onPress }: PinMarkerProps) => (
