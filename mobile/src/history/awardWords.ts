@@ -3,19 +3,14 @@ import { countOf } from '../text/counts';
 import { formatDateTime } from '../text/dates';
 
 /** What a revisit will earn, or why nothing and from when it scores again. */
-export function describeAward({ points, withheld }: Award, hasPhoto: boolean, now: Date) {
+export function describeAward({ points, withheld }: Award, hasPhoto: boolean, now: Date): string {
   if (!withheld) {
-    return {
-      title: `Earns ${countOf(points, 'point')}`,
-      message: hasPhoto ? `${POINTS.photo} are for your photo` : `a photo adds ${POINTS.photo}`,
-    };
+    const earns = `Earns ${countOf(points, 'point')}`;
+    return hasPhoto ? `${earns}, photo included` : `${earns} · a photo adds ${POINTS.photo}`;
   }
   const reason =
     withheld.reason === 'daily_limit'
-      ? `You have scored ${SCORING_PER_DAY} times today.`
-      : 'You scored here in the last 24 hours.';
-  return {
-    title: 'No points, but still welcome',
-    message: `${reason} Scores again from ${formatDateTime(withheld.until, now)}.`,
-  };
+      ? `you have scored ${SCORING_PER_DAY} times today`
+      : 'you scored here in the last 24 hours';
+  return `No points until ${formatDateTime(withheld.until, now)}: ${reason}. Your update is still welcome.`;
 }

@@ -1,6 +1,8 @@
 import { secondsBetween, type Update } from '@tidyround/core';
 import { statusLook } from '../styles/statusLook';
-import { formatDateTime, formatDuration } from '../text/dates';
+import { formatCount } from '../text/counts';
+import { formatDate, formatDateTime, formatDuration } from '../text/dates';
+import type { RunRow } from './timeline';
 
 const LATE_FROM_S = 15 * 60;
 
@@ -14,8 +16,23 @@ export function headlineOf({ kind, turn, status_reported }: Update): string {
     : word;
 }
 
-/** Both times of an entry that waited on its author's phone, and null for any other. */
-export function latenessOf({ observed_at, created_at }: Update, now: Date): string | null {
-  if (secondsBetween(observed_at, created_at) < LATE_FROM_S) return null;
-  return `Seen ${formatDateTime(observed_at, now)} · sent ${formatDateTime(created_at, now)}`;
+/** An entry's small print: both its times if it waited on the phone, and whether it was edited. */
+export function footnotesOf({ observed_at, created_at, edited_at }: Update, now: Date): string {
+  const times =
+    secondsBetween(observed_at, created_at) >= LATE_FROM_S
+      ? [`Seen ${formatDateTime(observed_at, now)}`, `sent ${formatDateTime(created_at, now)}`]
+      : [];
+  return [...times, ...(edited_at ? ['edited'] : [])].join(' · ');
+}
+
+export function describeRun({ ids, from, to, mayGoOn }: RunRow, now: Date) {
+  const days = new Set([formatDate(from, now), formatDate(to, now)]);
+  return {
+    title: `No change on ${formatCount(ids.length)}${mayGoOn ? '+' : ''} visits`,
+    dates: [...days].join(' – '),
+  };
+}
+
+export function nameOf(author: Update['author']): string {
+  return author?.username ?? 'deleted user';
 }

@@ -1,6 +1,7 @@
-import type { Spot, SpotSummary } from '@tidyround/core';
+import { displayStatus, type Spot, type SpotSummary } from '@tidyround/core';
+import { statusLook } from '../styles/statusLook';
 import { countOf, formatCount } from '../text/counts';
-import { formatDuration } from '../text/dates';
+import { formatAgo, formatDuration } from '../text/dates';
 
 function clearUps(count: number): string {
   return (
@@ -27,3 +28,15 @@ export function storyOf(spot: Pick<Spot, 'update_count'>, summary: SpotSummary):
     spot.update_count > 1 ? `${visits} by ${people}` : visits,
   ].join(' · ');
 }
+
+/** How fresh the status is. A spot gone grey still gives its last known status in words. */
+export function lastCheckOf(spot: Pick<Spot, 'status' | 'last_update_at'>, now: Date): string {
+  const checked = `Last checked ${formatAgo(spot.last_update_at, now)}`;
+  if (displayStatus(spot, now) !== 'unknown') return checked;
+  return `${checked}: ${statusLook[spot.status].word.toLowerCase()}`;
+}
+
+export const SPOT_GONE = {
+  title: 'This spot is no longer here',
+  message: 'It was deleted, or hidden after being flagged.',
+};

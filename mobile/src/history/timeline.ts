@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '@tidyround/core';
+import { PAGE_SIZE, type SpotStatus } from '@tidyround/core';
 import type { ShownUpdate } from '../offline/shown';
 
 export interface EntryRow {
@@ -22,9 +22,18 @@ export interface RunRow {
   mayGoOn: boolean;
 }
 
-export type TimelineRow = EntryRow | RunRow;
+/** The spot's status just after and just before a row. Null at the history's ends. */
+export interface RailEnds {
+  after: SpotStatus | null;
+  before: SpotStatus | null;
+}
+
+type Row = EntryRow | RunRow;
+export type TimelineRow = Row & { rail: RailEnds };
 
 export interface Reading {
+  /** The spot's present status. */
+  status: SpotStatus;
   readerId: string | undefined;
   /** When the newest update that the reader has seen here was received. Unset on a first look. */
   seenUpTo: string | undefined;
@@ -43,7 +52,7 @@ function entryRow(update: ShownUpdate, { readerId, seenUpTo }: Reading): EntryRo
   return { type: 'entry', key: update.id, update, isOwn, isNew };
 }
 
-function folded(run: EntryRow[], { unfolded }: Reading, mayGoOn: boolean): TimelineRow[] {
+function folded(run: EntryRow[], { unfolded }: Reading, mayGoOn: boolean): Row[] {
   const [newest, oldest] = [run[0], run.at(-1)];
   if (!newest || !oldest || newest === oldest) return run;
   const ids = run.map(row => row.key);
@@ -60,9 +69,20 @@ function folded(run: EntryRow[], { unfolded }: Reading, mayGoOn: boolean): Timel
   return fold.isOpen ? [fold, ...run] : [fold];
 }
 
+function withRail(rows: Row[], reading: Reading): TimelineRow[] {
+  let { status } = reading;
+  return rows.map((row, index) => {
+    const after = index === 0 ? null : status;
+    const turn = row.type === 'entry' && row.update.turn;
+    if (turn) status = turn.to === 'cleared' ? 'has_trash' : 'cleared';
+    const isOldest = index === rows.length - 1 && !reading.hasMore;
+    return { ...row, rail: { after, before: isOldest ? null : status } };
+  });
+}
+
 /** The rows for `updates`, which come newest first. */
 export function timelineRows(updates: readonly ShownUpdate[], reading: Reading): TimelineRow[] {
-  const groups: TimelineRow[][] = [];
+  const groups: Row[][] = [];
   let run: EntryRow[] = [];
   updates.forEach((update, index) => {
     const row = entryRow(update, reading);
@@ -74,7 +94,7 @@ export function timelineRows(updates: readonly ShownUpdate[], reading: Reading):
       run = [];
     }
   });
-  return [...groups, folded(run, reading, reading.hasMore)].flat();
+  return withRail([...groups, folded(run, reading, reading.hasMore)].flat(), reading);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { useProvided } from './useProvided';
 
-export type ToastKind = 'success' | 'error';
+export type ToastKind = 'success' | 'warning' | 'error';
 
 export const ToastContext = createContext<((message: string, kind?: ToastKind) => void) | null>(
   null,

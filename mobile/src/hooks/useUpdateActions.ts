@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { isEditable } from '@tidyround/core';
 import { useState } from 'react';
 import { useDevice } from '../device/context';
-import { consequencesOf } from '../history/deletion';
+import { deleteQuestion } from '../history/deletion';
 import type { ShownUpdate } from '../offline/shown';
 import { toFailure } from './loadable';
 import { useConfirm } from './useConfirm';
+import { useOutboxActions } from './useOutboxActions';
 import { useToast } from './useToast';
 import { useUpdateCommands } from './useUpdate';
 
@@ -16,6 +17,7 @@ export function useUpdateActions() {
   const navigation = useNavigation();
   const { clock } = useDevice();
   const commands = useUpdateCommands();
+  const { discard } = useOutboxActions();
   const confirm = useConfirm();
   const toast = useToast();
   const [busyId, setBusyId] = useState<string | null>(null);
@@ -29,21 +31,14 @@ export function useUpdateActions() {
     else navigation.navigate('EditUpdate', { updateId: update.id });
   }
 
-  async function questionAbout(update: Own) {
-    if (update.pending) {
-      const message = 'It has not been sent, and will be gone from this phone.';
-      return { title: 'Discard this report?', message, confirmLabel: 'Discard' };
-    }
-    const message = consequencesOf(await commands.effectsOfDeleting(update.id));
-    return { title: 'Delete this update?', message, confirmLabel: 'Delete' };
-  }
-
   async function remove(update: Own) {
+    if (update.pending) return discard(update.id);
     setBusyId(update.id);
     try {
-      if (!(await confirm({ ...(await questionAbout(update)), destructive: true }))) return;
+      const effects = await commands.effectsOfDeleting(update.id);
+      if (!(await confirm(deleteQuestion(effects)))) return;
       await commands.remove(update.id);
-      toast(update.pending ? 'Report discarded' : 'Update deleted');
+      toast('Update deleted');
     } catch (caught) {
       toast(toFailure(caught).message, 'error');
     } finally {

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Loadable, Paged } from '../../hooks/loadable';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -19,6 +19,9 @@ interface PagedListProps<Item> {
   empty: NoticeProps;
   /** Leaves no gap between rows. */
   joined?: boolean;
+  /** False leaves the next page to "Show more". */
+  loadsOnSight?: boolean;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 function Gap() {
@@ -34,11 +37,14 @@ export function PagedList<Item>({
   header,
   empty,
   joined,
+  loadsOnSight = true,
+  listRef,
 }: PagedListProps<Item>) {
   const pull = usePullToRefresh(query.refetch);
   const loadMore = query.hasMore ? query.loadMore : undefined;
   return (
     <FlashList
+      ref={listRef}
       data={query.data}
       keyExtractor={keyOf}
       getItemType={typeOf}
@@ -56,7 +62,7 @@ export function PagedList<Item>({
           <Button variant="link" label="Show more" busy={query.isFetching} onPress={loadMore} />
         )
       }
-      onEndReached={() => loadMore?.()}
+      onEndReached={() => loadsOnSight && loadMore?.()}
       // New rows arrive at the top, where they should be seen, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 import { Row } from './Layout';
 
-const SHOWN_MS: Record<ToastKind, number> = { success: 4000, error: 7000 };
+const SHOWN_MS: Record<ToastKind, number> = { success: 4000, warning: 7000, error: 7000 };
 
 /** Toasts show at the top, clear of the keyboard and the main action, and let taps through. */
 export function ToastProvider({ children }: { children: ReactNode }) {
@@ -34,7 +34,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {children}
       {toast && (
         <Row role="alert" style={[styles.toast, { top: insets.top + space.s }]}>
-          <Glyph icon={toast.kind === 'error' ? CircleAlert : CircleCheckBig} tone="background" />
+          <Glyph icon={toast.kind === 'success' ? CircleCheckBig : CircleAlert} tone="background" />
           <AppText tone="background">{toast.message}</AppText>
         </Row>
       )}

@@ -15,9 +15,11 @@ export interface PhotoProps {
   label?: string;
   /** Gives the frame its size. The photo is cropped to fill it. */
   style?: StyleProp<ViewStyle>;
+  /** Fits all of the photo inside the frame instead. */
+  whole?: boolean;
 }
 
-export function Photo({ photo, size = 'thumb', label, style }: PhotoProps) {
+export function Photo({ photo, size = 'thumb', label, style, whole }: PhotoProps) {
   const styles = useStyles();
   const { data: uri, error } = usePhotoUri(photo, size);
   return (
@@ -29,7 +31,12 @@ export function Photo({ photo, size = 'thumb', label, style }: PhotoProps) {
       style={[styles.frame, style]}
     >
       {uri ? (
-        <Image source={{ uri }} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          resizeMode={whole ? 'contain' : 'cover'}
+          accessibilityIgnoresInvertColors
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Glyph icon={error ? ImageOff : ImageIcon} tone="outline" size={24} />
       )}

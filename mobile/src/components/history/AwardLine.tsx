@@ -1,0 +1,18 @@
+import Heart from 'lucide-react-native/icons/heart';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { describeAward } from '../../history/awardWords';
+import { useAward } from '../../hooks/useAward';
+import { useNow } from '../../hooks/useNow';
+import { Banner } from '../common/Banner';
+
+export function AwardLine({ spotId, hasPhoto }: { spotId: string; hasPhoto: boolean }) {
+  const now = useNow();
+  const award = useAward({ kind: 'revisit', spot_id: spotId, has_photo: hasPhoto });
+  if (!award) return null;
+  return (
+    <Banner
+      icon={award.withheld ? Heart : Sparkles}
+      message={describeAward(award, hasPhoto, now)}
+    />
+  );
+}

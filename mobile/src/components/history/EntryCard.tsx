@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+import { footnotesOf, headlineOf } from '../../history/entryWords';
+import type { EntryRow } from '../../history/timeline';
+import { useBlocks } from '../../hooks/useBlocks';
+import { useNow } from '../../hooks/useNow';
+import { space } from '../../styles/metrics';
+import { statusLook } from '../../styles/statusLook';
+import { themedStyles } from '../../styles/theme';
+import { countOf } from '../../text/counts';
+import { formatAgo } from '../../text/dates';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Row } from '../common/Layout';
+import { StatusBadge } from '../common/StatusBadge';
+import { AuthorName } from './AuthorName';
+import { EntryPhotos } from './EntryPhotos';
+import { FlagUpdateButton } from './FlagUpdateButton';
+import { NewMark } from './NewMark';
+import { OwnUpdateButtons } from './OwnUpdateButtons';
+import { PendingNote } from './PendingNote';
+
+export function EntryCard({ row: { update, isOwn, isNew } }: { row: EntryRow }) {
+  const styles = useStyles();
+  const now = useNow();
+  const { isBlocked } = useBlocks();
+  const { author, pending, text, photo_key } = update;
+  const isFoldedAway = isBlocked(author?.id) && !!(text || photo_key);
+  const footnotes = footnotesOf(update, now);
+
+  return (
+    <View role="article">
+      <Card tinted={isOwn} style={[styles.card, pending && styles.pending]}>
+        <Row spread>
+          <AuthorName author={author} isOwn={isOwn} />
+          <AppText variant="secondary" style={styles.time}>
+            {formatAgo(update.observed_at, now)}
+          </AppText>
+        </Row>
+        <Row>
+          <Row grow wrap>
+            <AppText
+              variant={update.turn ? 'button' : 'label'}
+              tone={statusLook[update.status_reported].tone}
+            >
+              {headlineOf(update)}
+            </AppText>
+            {isNew && <NewMark />}
+          </Row>
+          <FlagUpdateButton label="Flag update" update={update} style={styles.flag} />
+        </Row>
+        {update.hidden && <StatusBadge status="hidden" word="Hidden from others" />}
+
+        {isFoldedAway ? (
+          <AppText variant="secondary">
+            You blocked this person, so their post is folded away.
+          </AppText>
+        ) : (
+          <>
+            {text ? <AppText tone={pending && 'textSecondary'}>{text}</AppText> : null}
+            {photo_key ? (
+              <View style={[styles.photos, pending && styles.dimmed]}>
+                <EntryPhotos update={update} now={now} />
+              </View>
+            ) : null}
+          </>
+        )}
+
+        {footnotes ? <AppText variant="secondary">{footnotes}</AppText> : null}
+        {pending && <PendingNote itemId={update.id} />}
+        {isOwn && (
+          <Row spread wrap gap="none" style={styles.own}>
+            <AppText variant="secondary">
+              {pending || update.hidden ? '' : countOf(update.points_awarded, 'point')}
+            </AppText>
+            <OwnUpdateButtons update={update} />
+          </Row>
+        )}
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  card: { gap: space.xs, padding: 12 },
+  pending: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+  },
+  dimmed: { opacity: 0.6 },
+  time: { flexShrink: 0 },
+  flag: { margin: -12 },
+  photos: { marginTop: space.xs },
+  own: { marginTop: -space.xs, marginBottom: -12, marginRight: -space.s },
+}));

@@ -1,0 +1,68 @@
+import { displayStatus, formatCoordinates } from '@tidyround/core';
+import { regionById } from '@tidyround/core/regions';
+import { StyleSheet } from 'react-native';
+import { lastCheckOf, storyOf } from '../../history/story';
+import { useNow } from '../../hooks/useNow';
+import { useSpotContent } from '../../hooks/useSpotContent';
+import type { SpotHistory } from '../../offline/shown';
+import { formatDate } from '../../text/dates';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { Card } from '../common/Card';
+import { Column, Row } from '../common/Layout';
+import { StatusBadge } from '../common/StatusBadge';
+import { PhotoButton } from '../photos/PhotoButton';
+import { PeriodStrip } from './PeriodStrip';
+
+/** A spot's story at a glance. */
+export function SpotHeader({ history: { spot, summary } }: { history: SpotHistory }) {
+  const now = useNow();
+  const { description, photo } = useSpotContent(spot);
+  const place = [regionById(spot.region_id)?.name, formatCoordinates(spot)];
+  return (
+    <>
+      {spot.hidden && (
+        <Banner
+          kind="warning"
+          title="This spot is hidden"
+          message="It was flagged, so only its author and moderators can see it."
+        />
+      )}
+      <Column>
+        <Row gap="m">
+          <Column grow>
+            <StatusBadge large status={displayStatus(spot, now)} />
+            <AppText variant="secondary">{lastCheckOf(spot, now)}</AppText>
+          </Column>
+          {photo ? (
+            <PhotoButton spotId={spot.id} photo={photo} label="Latest photo" style={styles.photo} />
+          ) : null}
+        </Row>
+        {description ? (
+          <AppText variant="strong" numberOfLines={3}>
+            {description}
+          </AppText>
+        ) : null}
+        <Column gap="none">
+          <AppText variant="secondary" selectable>
+            {place.filter(Boolean).join(' · ')}
+          </AppText>
+          {!spot.pinOnly && (
+            <AppText variant="secondary">{`Created ${formatDate(spot.created_at, now)}`}</AppText>
+          )}
+        </Column>
+      </Column>
+      {summary && spot.update_count > 0 && (
+        <Card style={styles.story}>
+          <AppText>{storyOf(spot, summary)}</AppText>
+          <PeriodStrip periods={summary.periods} lastUpdateAt={spot.last_update_at} />
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 96, height: 72 },
+  story: { gap: 12 },
+});

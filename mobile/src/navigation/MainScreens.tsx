@@ -1,0 +1,31 @@
+import { RegionPickerScreen } from '../screens/RegionPickerScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { ModerationScreen } from '../screens/ModerationScreen';
+import { AddUpdateScreen } from '../screens/AddUpdateScreen';
+import { EditUpdateScreen } from '../screens/EditUpdateScreen';
+import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
+import { SpotDetailScreen } from '../screens/SpotDetailScreen';
+import { Stack } from './stack';
+import { Tabs } from './Tabs';
+
+/** What a signed-in person can reach. */
+export const mainScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={Tabs} />
+    <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+    <Stack.Screen name="AddUpdate" component={AddUpdateScreen} />
+    <Stack.Screen name="EditUpdate" component={EditUpdateScreen} />
+    <Stack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      options={{ animation: 'fade', gestureEnabled: false }}
+    />
+    <Stack.Screen name="RegionPicker" component={RegionPickerScreen} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="Moderation" component={ModerationScreen} />
+  </>
+);

@@ -1,0 +1,81 @@
+import { NOTE_LENGTH } from '@tidyround/core';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { Banner } from '../components/common/Banner';
+import { Button } from '../components/common/Button';
+import { FormField } from '../components/common/FormField';
+import { Screen } from '../components/common/Screen';
+import { AwardLine } from '../components/history/AwardLine';
+import { LastVisit } from '../components/history/LastVisit';
+import { StatusButtons } from '../components/history/StatusButtons';
+import { SuspendedBanner } from '../components/moderation/SuspendedBanner';
+import { PhotoCheckSheet } from '../components/photos/PhotoCheckSheet';
+import { PhotoField } from '../components/photos/PhotoField';
+import { SPOT_GONE } from '../history/story';
+import { useAddUpdateForm } from '../hooks/useAddUpdateForm';
+import { useDistanceWarning } from '../hooks/useDistanceWarning';
+import { useIsSuspended } from '../hooks/useIsSuspended';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
+import { useNow } from '../hooks/useNow';
+import { usePhotoCheck } from '../hooks/usePhotoCheck';
+import { useSpotHistory } from '../hooks/useSpotHistory';
+import type { ScreenProps } from '../navigation/routes';
+import { formatAgo } from '../text/dates';
+
+export function AddUpdateScreen(props: ScreenProps<'AddUpdate'>) {
+  const { spotId } = props.route.params;
+  const now = useNow();
+  const { data: history, error } = useSpotHistory(spotId);
+  const distance = useDistanceWarning(history?.spot);
+  const form = useAddUpdateForm(props, distance.checkAfterSending);
+  const photoCheck = usePhotoCheck(form.photo.onChange);
+  const isSuspended = useIsSuspended();
+  // On a small phone the keyboard leaves room for the note or the status buttons, not both.
+  const isTyping = useKeyboardShown();
+
+  return (
+    <Screen
+      title="Add update"
+      overlay={<PhotoCheckSheet check={photoCheck} />}
+      footer={
+        <>
+          {form.failure ? <Banner kind="error" message={form.failure} /> : null}
+          {!isTyping && (
+            <StatusButtons
+              value={form.status.field.value}
+              error={form.status.fieldState.error?.message}
+              onChange={status => {
+                form.status.field.onChange(status);
+                void distance.checkAgain();
+              }}
+            />
+          )}
+          <Button label="Send update" disabled={isSuspended} onPress={form.send} />
+        </>
+      }
+    >
+      <SuspendedBanner />
+      {error?.status === 404 && <Banner kind="warning" {...SPOT_GONE} />}
+      {distance.warning ? (
+        <Banner kind="warning" title={distance.warning} message="You can still send your update." />
+      ) : null}
+      {form.resumedFrom ? (
+        <Banner
+          icon={PencilLine}
+          message={`Draft saved ${formatAgo(form.resumedFrom, now)}`}
+          action={{ label: 'Start over', onPress: form.startOver }}
+        />
+      ) : null}
+      {!isSuspended && <AwardLine spotId={spotId} hasPhoto={form.photo.value !== null} />}
+      {history && <LastVisit history={history} />}
+      <PhotoField value={form.photo.value} check={photoCheck} />
+      <FormField
+        control={form.control}
+        name="text"
+        label="Note (optional)"
+        placeholder="What did you find?"
+        limit={NOTE_LENGTH.max}
+        multiline
+      />
+    </Screen>
+  );
+}
