@@ -29,7 +29,7 @@ export function useOutbox() {
         dispatch(commands.queueUpdate(identified(report))),
       wasQueued: (id: string) => dispatch((_, getState) => wasQueued(getState().outbox, id)),
       edit: (id: string, changes: commands.ItemChanges) => dispatch(commands.edit(id, changes)),
-      retry: (id: string) => dispatch(commands.retry(id)),
+      retry: (...itemIds: string[]) => dispatch(commands.retry(...itemIds)),
       discard: (id: string) => dispatch(commands.discard(id)),
       joinSpot: (id: string, spotId: string) => dispatch(commands.joinSpot(id, spotId)),
       keepSeparate: (id: string) => dispatch(commands.keepSeparate(id)),

@@ -1,3 +1,5 @@
+import { OutboxEditScreen } from '../screens/OutboxEditScreen';
+import { OutboxScreen } from '../screens/OutboxScreen';
 import { RegionPickerScreen } from '../screens/RegionPickerScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
@@ -27,5 +29,7 @@ export const mainScreens = (
     <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="Moderation" component={ModerationScreen} />
+    <Stack.Screen name="Outbox" component={OutboxScreen} />
+    <Stack.Screen name="OutboxEdit" component={OutboxEditScreen} />
   </>
 );

@@ -20,7 +20,7 @@ export type ItemChanges = Partial<Pick<OutboxItem, 'text' | 'status_reported' | 
   point?: Point;
 };
 
-const ONLY_TEXT = localFailure(
+export const ONLY_TEXT = localFailure(
   'only_text',
   'This may have reached the server already, so only its text can change.',
 );
@@ -72,10 +72,11 @@ function requeue(id: string, changes: (item: OutboxItem) => Partial<OutboxItem>)
   });
 }
 
-export function retry(id: string): Thunk {
+/** Sends without further waiting. Resolves with whether the server can be reached. */
+export function retry(...ids: string[]): Thunk<Promise<boolean>> {
   return async (dispatch, _, { client }) => {
-    await dispatch(requeue(id, () => ({})));
-    void client.isServerUp();
+    for (const id of ids) await dispatch(requeue(id, () => ({})));
+    return client.isServerUp();
   };
 }
 
