@@ -1,5 +1,8 @@
 import { OutboxEditScreen } from '../screens/OutboxEditScreen';
 import { OutboxScreen } from '../screens/OutboxScreen';
+import { CreateGuildScreen } from '../screens/CreateGuildScreen';
+import { GuildSettingsScreen } from '../screens/GuildSettingsScreen';
+import { JoinGuildScreen } from '../screens/JoinGuildScreen';
 import { RegionPickerScreen } from '../screens/RegionPickerScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
@@ -9,6 +12,9 @@ import { AddUpdateScreen } from '../screens/AddUpdateScreen';
 import { EditUpdateScreen } from '../screens/EditUpdateScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { SpotDetailScreen } from '../screens/SpotDetailScreen';
+import { DuplicateChoiceScreen } from '../screens/DuplicateChoiceScreen';
+import { NewSpotScreen } from '../screens/NewSpotScreen';
+import { SpotListScreen } from '../screens/SpotListScreen';
 import { Stack } from './stack';
 import { Tabs } from './Tabs';
 
@@ -16,6 +22,9 @@ import { Tabs } from './Tabs';
 export const mainScreens = (
   <>
     <Stack.Screen name="Tabs" component={Tabs} />
+    <Stack.Screen name="SpotList" component={SpotListScreen} />
+    <Stack.Screen name="NewSpot" component={NewSpotScreen} />
+    <Stack.Screen name="DuplicateChoice" component={DuplicateChoiceScreen} />
     <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
     <Stack.Screen name="AddUpdate" component={AddUpdateScreen} />
     <Stack.Screen name="EditUpdate" component={EditUpdateScreen} />
@@ -25,6 +34,13 @@ export const mainScreens = (
       options={{ animation: 'fade', gestureEnabled: false }}
     />
     <Stack.Screen name="RegionPicker" component={RegionPickerScreen} />
+    <Stack.Screen name="CreateGuild" component={CreateGuildScreen} />
+    <Stack.Screen
+      name="JoinGuild"
+      component={JoinGuildScreen}
+      getId={({ params }) => params?.code}
+    />
+    <Stack.Screen name="GuildSettings" component={GuildSettingsScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

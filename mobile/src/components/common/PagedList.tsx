@@ -19,6 +19,8 @@ interface PagedListProps<Item> {
   empty: NoticeProps;
   /** Leaves no gap between rows. */
   joined?: boolean;
+  /** Room after the last row, for a button that floats over the list. */
+  endRoom?: number;
   /** False leaves the next page to "Show more". */
   loadsOnSight?: boolean;
   listRef?: Ref<FlashListRef<Item>>;
@@ -37,6 +39,7 @@ export function PagedList<Item>({
   header,
   empty,
   joined,
+  endRoom = 0,
   loadsOnSight = true,
   listRef,
 }: PagedListProps<Item>) {
@@ -66,14 +69,14 @@ export function PagedList<Item>({
       // New rows arrive at the top, where they should be seen, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: space.m + endRoom }]}
       {...pull}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.m, paddingTop: space.xs, paddingBottom: space.m },
+  content: { paddingHorizontal: space.m, paddingTop: space.xs },
   header: { gap: space.m },
   aboveRows: { marginBottom: space.s },
   gap: { height: space.s },

@@ -6,7 +6,7 @@ import { useSettled } from '../../hooks/useSettled';
 import { Notice } from './Notice';
 import { StaleBanner } from './StaleBanner';
 
-const SLOW_AFTER_MS = 6000;
+export const SLOW_AFTER_MS = 6000;
 
 /** What shows while a query has no data: a spinner, Retry once it is slow, or why it failed. */
 export function NotLoaded({ query }: { query: Loadable<unknown> }) {

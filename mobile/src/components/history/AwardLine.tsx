@@ -1,3 +1,4 @@
+import type { UpdateKind } from '@tidyround/core';
 import Heart from 'lucide-react-native/icons/heart';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { describeAward } from '../../history/awardWords';
@@ -5,9 +6,15 @@ import { useAward } from '../../hooks/useAward';
 import { useNow } from '../../hooks/useNow';
 import { Banner } from '../common/Banner';
 
-export function AwardLine({ spotId, hasPhoto }: { spotId: string; hasPhoto: boolean }) {
+interface AwardLineProps {
+  kind?: UpdateKind;
+  spotId: string;
+  hasPhoto: boolean;
+}
+
+export function AwardLine({ kind = 'revisit', spotId, hasPhoto }: AwardLineProps) {
   const now = useNow();
-  const award = useAward({ kind: 'revisit', spot_id: spotId, has_photo: hasPhoto });
+  const award = useAward({ kind, spot_id: spotId, has_photo: hasPhoto });
   if (!award) return null;
   return (
     <Banner

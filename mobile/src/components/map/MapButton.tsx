@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { floating, radius, space } from '../../styles/metrics';
+import { themedStyles } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Glyph } from '../common/Glyph';
+import { Spinner } from '../common/Spinner';
+import { Tappable, type TappableProps } from '../common/Tappable';
+
+interface MapButtonProps extends Pick<TappableProps, 'label' | 'onPress' | 'style'> {
+  icon: LucideIcon;
+  endIcon?: LucideIcon;
+  iconOnly?: boolean;
+  spokenLabel?: string;
+  /** Without its shadow, where there is no map beneath. */
+  flat?: boolean;
+  busy?: boolean;
+}
+
+/** A pill that floats over a map. */
+export function MapButton(props: MapButtonProps) {
+  const { label, spokenLabel = label, icon, endIcon, iconOnly, flat, busy, style, onPress } = props;
+  const styles = useStyles();
+  return (
+    <Tappable
+      label={spokenLabel}
+      aria-busy={busy}
+      onPress={onPress}
+      style={[styles.pill, !flat && floating, style]}
+    >
+      {busy ? <Spinner /> : <Glyph icon={icon} tone="link" />}
+      {!iconOnly && (
+        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {label}
+        </AppText>
+      )}
+      {endIcon && <Glyph icon={endIcon} tone="textSecondary" size={16} />}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  pill: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    paddingHorizontal: 13,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

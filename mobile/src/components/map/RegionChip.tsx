@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Globe from 'lucide-react-native/icons/globe';
+import { useChosenRegion } from '../../hooks/useChosenRegion';
+import { MapButton } from './MapButton';
+
+export function RegionChip({ flat }: { flat?: boolean }) {
+  const navigation = useNavigation();
+  const region = useChosenRegion();
+  return (
+    <MapButton
+      flat={flat}
+      icon={Globe}
+      endIcon={ChevronDown}
+      label={region?.name ?? 'Choose region'}
+      spokenLabel={region && `Region: ${region.name}`}
+      onPress={() => navigation.navigate('RegionPicker')}
+    />
+  );
+}

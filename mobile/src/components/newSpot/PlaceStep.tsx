@@ -1,0 +1,77 @@
+import type { Point } from '@tidyround/core';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import MapIcon from 'lucide-react-native/icons/map';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { NewSpotFlow } from '../../hooks/useNewSpot';
+import { MATCH_QUESTION } from '../../places/candidates';
+import { space } from '../../styles/metrics';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Screen } from '../common/Screen';
+import { SuspendedBanner } from '../moderation/SuspendedBanner';
+import { LocationRefusedBanner } from '../regions/LocationRefusedBanner';
+import { CoordinatesField } from '../spots/CoordinatesField';
+import { CandidateList } from './CandidateList';
+import { CheckStatus } from './CheckStatus';
+import { DifferentPlaceButton } from './DifferentPlaceButton';
+import { PlaceFacts } from './PlaceFacts';
+import { PlacementMap } from './PlacementMap';
+import { PlaceWarning } from './PlaceWarning';
+
+export function PlaceStep({ flow, around }: { flow: NewSpotFlow; around?: Point }) {
+  const { place, check, onMap } = flow;
+  const isUsable = place !== null && !check.isOutside;
+  const joining = { lettered: onMap, onJoin: flow.join };
+
+  return (
+    <Screen
+      title="New spot"
+      scroll={false}
+      footer={
+        check.matches.length > 0 ? (
+          <DifferentPlaceButton onPress={flow.toDetails} />
+        ) : (
+          <Button label="Continue" disabled={!isUsable} onPress={flow.toDetails} />
+        )
+      }
+    >
+      {onMap && <PlacementMap flow={flow} around={around} />}
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <SuspendedBanner />
+        <LocationRefusedBanner />
+        {flow.resumed && (
+          <Banner
+            icon={PencilLine}
+            message="Your draft was kept"
+            action={{ label: 'Start over', onPress: flow.startOver }}
+          />
+        )}
+        {!onMap && <CoordinatesField initial={place?.point} onChange={flow.pin.moveTo} />}
+        {!onMap && <PlaceFacts flow={flow} />}
+        <PlaceWarning flow={flow} />
+        <CandidateList title={MATCH_QUESTION} candidates={check.matches} {...joining} />
+        <CandidateList quiet title="Also nearby" candidates={check.alsoNearby} {...joining} />
+        {check.hasMoreNearby && (
+          <Button variant="link" label="Show more" onPress={check.showMoreNearby} />
+        )}
+        {onMap && <PlaceFacts flow={flow} />}
+        {isUsable && <CheckStatus check={check} />}
+        <Button
+          variant={onMap ? 'link' : 'secondary'}
+          icon={onMap ? Keyboard : MapIcon}
+          label={onMap ? 'Enter coordinates' : 'Pick on a map'}
+          onPress={flow.switchInput}
+        />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12, paddingHorizontal: space.m, paddingVertical: 12 },
+});

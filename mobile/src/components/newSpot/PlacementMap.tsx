@@ -1,0 +1,56 @@
+import type { Point } from '@tidyround/core';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDevice } from '../../device/context';
+import type { NewSpotFlow } from '../../hooks/useNewSpot';
+import { usePlacementMap } from '../../hooks/usePlacementMap';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { space } from '../../styles/metrics';
+import { MapButton } from '../map/MapButton';
+import { MapHint } from '../map/MapHint';
+
+/** The title bar, one whole match and the footer. The map takes the rest, and never changes size. */
+const ROOM_FOR_A_MATCH = 390;
+const LEAST_HEIGHT = 170;
+
+function hintFor({ place, pin }: NewSpotFlow, isRough: boolean): string | null {
+  if (isRough) return 'Tap again to place it exactly';
+  if (place) return null;
+  return pin.locating ? 'Finding you… or tap the map' : 'Tap the map where the litter is';
+}
+
+export function PlacementMap({ flow, around }: { flow: NewSpotFlow; around?: Point }) {
+  const { Map } = useDevice();
+  const insets = useScreenInsets();
+  const usable = useWindowDimensions().height - insets.top - insets.bottom;
+  const { props, isRough } = usePlacementMap(flow, around);
+  const hint = hintFor(flow, isRough);
+
+  return (
+    <View style={{ height: Math.max(LEAST_HEIGHT, usable - ROOM_FOR_A_MATCH) }}>
+      <Map {...props} />
+      <View style={styles.hint}>{hint ? <MapHint>{hint}</MapHint> : null}</View>
+      {flow.pin.usesDevice && (
+        <MapButton
+          iconOnly
+          label="Use my position"
+          icon={LocateFixed}
+          busy={flow.pin.locating}
+          onPress={flow.pin.moveToDevice}
+          style={styles.locate}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    position: 'absolute',
+    top: space.s,
+    left: space.m,
+    right: space.m,
+    pointerEvents: 'none',
+  },
+  locate: { position: 'absolute', right: space.m, bottom: 12 },
+});

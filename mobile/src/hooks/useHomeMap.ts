@@ -1,0 +1,89 @@
+import { useIsFocused } from '@react-navigation/native';
+import { boundsContain, type Point } from '@tidyround/core';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { shouldFollow, streetInView, walkingView, WORLD } from '../places/framing';
+import { pinOf } from '../places/markers';
+import { NO_POSITION } from '../places/spotWords';
+import { useChosenRegion } from './useChosenRegion';
+import { useOnline } from './useOnline';
+import { usePosition } from './usePosition';
+import { useRegionLookup } from './useRegionAt';
+import { useSettings } from './useSettings';
+import { useSpotMap } from './useSpotMap';
+
+/** Home's map: where it looks, and which spots are open in the preview. */
+export function useHomeMap() {
+  const region = useChosenRegion();
+  const { change } = useSettings();
+  const regionAt = useRegionLookup();
+  const { position, locating, locate } = usePosition({ onFocus: true });
+  const map = useSpotMap(region?.bounds ?? WORLD);
+  const canMove = useIsFocused() && map.isReady;
+  const online = useOnline();
+  const [openIds, open] = useState<string[]>([]);
+  const [problem, setProblem] = useState<string>();
+
+  const followed = useRef<Point>(undefined);
+  const follow = useEffectEvent((fix: Point) => {
+    const previous = followed.current;
+    followed.current = fix;
+    if (shouldFollow({ position: fix, previous, view: map.view, region: region?.bounds })) {
+      map.show(walkingView(fix));
+    }
+  });
+  useEffect(() => {
+    if (canMove && position) follow(position);
+  }, [canMove, position]);
+
+  const framedRegionId = useRef(region?.id);
+  const frameRegion = useEffectEvent(() => {
+    if (!region || region.id === framedRegionId.current) return;
+    framedRegionId.current = region.id;
+    open([]);
+    map.show(region.bounds);
+  });
+  useEffect(() => {
+    if (canMove) frameRegion();
+  }, [canMove, region]);
+
+  /** Without signal, or out at sea, the region stays as it was. */
+  async function adoptRegionAt(point: Point) {
+    const found = await regionAt(point).catch(() => null);
+    if (!found) return;
+    framedRegionId.current = found.id;
+    change({ region_id: found.id });
+  }
+  const adoptFirstRegion = useEffectEvent(adoptRegionAt);
+  useEffect(() => {
+    if (!region && position && online) void adoptFirstRegion(position);
+  }, [region, position, online]);
+
+  async function goNearMe() {
+    setProblem(undefined);
+    const fix = await locate();
+    if (!fix) return setProblem(NO_POSITION);
+    followed.current = fix;
+    map.show(walkingView(fix));
+    await adoptRegionAt(fix);
+  }
+
+  const openId = openIds.length === 1 ? openIds[0] : undefined;
+  const pins = useMemo(
+    () => map.spots.map(spot => ({ ...pinOf(spot, map.now), highlighted: spot.id === openId })),
+    [map.spots, map.now, openId],
+  );
+  const closePreview = () => open([]);
+
+  return {
+    props: { ...map.props, pins, position, onPinsPress: open, onPress: closePreview },
+    query: map.query,
+    position,
+    /** The list that matches what the map shows. */
+    listScope:
+      position && boundsContain(map.view, position) ? ('nearby' as const) : ('region' as const),
+    lookingAt: streetInView(map.view),
+    nearMe: { go: goNearMe, locating, problem, dismiss: () => setProblem(undefined) },
+    openIds,
+    closePreview,
+  };
+}

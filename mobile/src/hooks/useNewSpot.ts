@@ -1,0 +1,96 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { ScreenProps } from '../navigation/routes';
+import { isWorthKeeping } from '../places/draft';
+import { useConfirm } from './useConfirm';
+import { useNewSpotDraft } from './useNewSpotDraft';
+import { useOutbox } from './useOutbox';
+import { usePinPlacing } from './usePinPlacing';
+import { usePlaceCheck } from './usePlaceCheck';
+
+export type NewSpotFlow = ReturnType<typeof useNewSpot>;
+
+/** A new report, from its pin to the outbox or to the history that it belongs in. */
+export function useNewSpot({ navigation }: ScreenProps<'NewSpot'>) {
+  const { draft, change, clear } = useNewSpotDraft();
+  const { queueSpot, wasQueued } = useOutbox();
+  const confirm = useConfirm();
+
+  const [resumed, setResumed] = useState(() => isWorthKeeping(draft) && !wasQueued(draft.id));
+  const [isCurrent, setCurrent] = useState(resumed);
+  const place = isCurrent ? draft.place : null;
+  const pin = usePinPlacing(placed => change({ place: placed }));
+  const check = usePlaceCheck(place);
+  const [prefersMap, setPrefersMap] = useState<boolean>();
+  const onMap = prefersMap ?? pin.usesDevice;
+  /** The matches on screen when the person left the place step. Null until they do. */
+  const [ruledOut, setRuledOut] = useState<string[] | null>(null);
+
+  const begin = useEffectEvent(() => {
+    if (resumed) return pin.locate();
+    // A kill between queueing and clearing leaves a sent report behind as a draft.
+    void (wasQueued(draft.id) ? clear() : change({ place: null, isPublic: false }));
+    setCurrent(true);
+    return pin.moveToDevice();
+  });
+  useEffect(() => {
+    void begin();
+  }, []);
+
+  // The swipe would leave the screen, where Back returns to the place step.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !ruledOut }), [navigation, ruledOut]);
+
+  function switchInput() {
+    pin.stopWaiting();
+    setPrefersMap(!onMap);
+  }
+
+  async function startOver() {
+    const agreed = await confirm({
+      title: 'Start over?',
+      message: 'The text and photo of your unfinished report will be lost.',
+      confirmLabel: 'Discard it',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    });
+    if (!agreed) return;
+    void clear();
+    setResumed(false);
+    setPrefersMap(undefined);
+    await pin.moveToDevice();
+  }
+
+  /** Rejects if the report could not be stored. The draft then stays. */
+  async function submit() {
+    if (!place || !ruledOut) return;
+    const spotId = await queueSpot({
+      ...place.point,
+      id: draft.id,
+      text: draft.text,
+      photo: draft.photo,
+      different_from: ruledOut,
+      region_id: check.region?.id ?? null,
+    });
+    // The second of two taps arrives here after the first has left the screen.
+    if (navigation.isFocused()) navigation.replace('SpotDetail', { spotId });
+    void clear();
+  }
+
+  return {
+    step: ruledOut ? ('details' as const) : ('place' as const),
+    draft,
+    change,
+    place,
+    pin,
+    check,
+    onMap,
+    switchInput,
+    resumed,
+    startOver,
+    /** The server's answer came after the person had gone on to the details. */
+    hasUnseenMatch: check.matches.some(({ spot }) => !ruledOut?.includes(spot.id)),
+    join: (spotId: string) => navigation.navigate('AddUpdate', { spotId, fromNewSpot: true }),
+    toDetails: () => setRuledOut(check.matches.map(({ spot }) => spot.id)),
+    toPlace: () => setRuledOut(null),
+    submit,
+  };
+}

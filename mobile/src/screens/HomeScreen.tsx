@@ -1,0 +1,7 @@
+import { MapHome } from '../components/map/MapHome';
+import { RegionHome } from '../components/spots/RegionHome';
+import { useLocationMode } from '../hooks/useLocationMode';
+
+export function HomeScreen() {
+  return useLocationMode().mode === 'device' ? <MapHome /> : <RegionHome />;
+}

@@ -1,0 +1,11 @@
+import { DetailsStep } from '../components/newSpot/DetailsStep';
+import { PlaceStep } from '../components/newSpot/PlaceStep';
+import { useNewSpot } from '../hooks/useNewSpot';
+import type { ScreenProps } from '../navigation/routes';
+
+export function NewSpotScreen(props: ScreenProps<'NewSpot'>) {
+  const flow = useNewSpot(props);
+  if (flow.step === 'details') return <DetailsStep flow={flow} />;
+  // Starting over gives the draft a new id, and with it empty fields.
+  return <PlaceStep key={flow.draft.id} flow={flow} around={props.route.params?.around} />;
+}

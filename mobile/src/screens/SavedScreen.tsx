@@ -1,0 +1,27 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { AppText } from '../components/common/AppText';
+import { PagedList } from '../components/common/PagedList';
+import { Screen } from '../components/common/Screen';
+import { SpotCard } from '../components/spots/SpotCard';
+import { useNow } from '../hooks/useNow';
+import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
+import { useSpotList } from '../hooks/useSpotList';
+import { daysSinceUpdate } from '../places/spotWords';
+
+export function SavedScreen() {
+  const now = useNow();
+  const saved = useRefreshOnReturn(useSpotList({ kind: 'saved' }));
+  return (
+    <Screen title="Saved" scroll={false}>
+      <PagedList
+        query={saved}
+        keyOf={spot => spot.id}
+        renderItem={spot => <SpotCard spot={spot} facts={daysSinceUpdate(spot, now)} />}
+        header={
+          saved.data?.length ? <AppText variant="secondary">Longest unchecked first</AppText> : null
+        }
+        empty={{ icon: Bookmark, message: 'Save spots to revisit them.' }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { Screen } from '../components/common/Screen';
+import { Segments } from '../components/common/Segments';
+import { NewSpotButton } from '../components/spots/NewSpotButton';
+import { SpotBrowser } from '../components/spots/SpotBrowser';
+import { useChosenRegion } from '../hooks/useChosenRegion';
+import { useLocationMode } from '../hooks/useLocationMode';
+import type { ScreenProps } from '../navigation/routes';
+
+const SCOPES = [
+  { value: 'nearby', label: 'Nearby' },
+  { value: 'region', label: 'Region' },
+] as const;
+
+export function SpotListScreen({ route, navigation }: ScreenProps<'SpotList'>) {
+  const region = useChosenRegion();
+  const usesDevice = useLocationMode().mode === 'device';
+  const scope = usesDevice ? route.params.scope : 'region';
+  return (
+    <Screen
+      title={scope === 'nearby' ? 'Spots near you' : (region?.name ?? 'Spots')}
+      scroll={false}
+      pinned={
+        usesDevice && (
+          <Segments
+            label="Which spots"
+            options={SCOPES}
+            value={scope}
+            onChange={chosen => navigation.setParams({ scope: chosen })}
+          />
+        )
+      }
+    >
+      <SpotBrowser scope={scope} />
+      <NewSpotButton />
+    </Screen>
+  );
+}
