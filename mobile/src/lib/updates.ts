@@ -18,7 +18,7 @@ export const updatesApi = api.injectEndpoints({
       providesTags: ['Updates'],
     }),
     deletionEffects: build.query<DeletionEffects, string>({
-      query: id => ({ url: `/updates/${id}/deletion-effects` }),
+      query: id => ({ url: `/updates/${id}/deletion` }),
     }),
     editUpdate: build.mutation<UpdateReply, { id: string; text: string }>({
       query: ({ id, text }) => ({ method: 'patch', url: `/updates/${id}`, data: { text } }),

@@ -7,6 +7,7 @@ import type { Thunk } from '../store/types';
 import { itemFormat, type OutboxItem } from './item';
 import { itemRemoved, itemStored, selectQueue, type Finished, type Outbox } from './outbox';
 
+const ITEMS_PATH = 'pending_uploads';
 const FINISHED_KEY = 'finished_uploads';
 const FINISHED_KEPT = 50;
 const finishedFormat = recordFormat(
@@ -18,7 +19,13 @@ const NOT_STORED = localFailure(
   'This could not be saved on your phone. Free some space and try again.',
 );
 
-const itemsIn = (account: KeyValueStorage) => storageUnder(account, 'pending_uploads');
+const itemsIn = (account: KeyValueStorage) => storageUnder(account, ITEMS_PATH);
+
+/** Those of an account's keys that its unsent reports need. */
+export function outboxKeys(keys: readonly string[]): string[] {
+  const items = keys.filter(key => key.startsWith(ITEMS_PATH));
+  return items.length > 0 ? [...items, FINISHED_KEY] : [];
+}
 
 export async function readOutbox(account: KeyValueStorage): Promise<Outbox> {
   return {

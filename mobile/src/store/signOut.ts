@@ -1,4 +1,5 @@
 import { api } from '../lib/api';
+import { outboxKeys } from '../offline/outboxStorage';
 import { sweepOutboxFolder, trimPhotoCache } from '../offline/photoFiles';
 import { accountClosed, storageOf } from './account';
 import type { Thunk } from './types';
@@ -18,26 +19,32 @@ export function expireSignIn(): Thunk {
   return closeAccount(true);
 }
 
-/** Removes all that the phone holds for the account, unsent reports included. */
-export function forgetAccount(): Thunk {
+function leaveAccount({ keepUnsent }: { keepUnsent: boolean }): Thunk {
   return async (dispatch, getState, context) => {
     const accountId = getState().settings.account_id;
     await dispatch(closeAccount(false));
     if (!accountId) return;
     await context.inTurn(async () => {
       const account = storageOf(context.storage, accountId);
-      await Promise.all((await account.keys()).map(key => account.remove(key)));
+      const keys = await account.keys();
+      const kept = new Set(keepUnsent ? outboxKeys(keys) : []);
+      await Promise.all(keys.filter(key => !kept.has(key)).map(key => account.remove(key)));
       await sweepOutboxFolder(context, 0);
       await trimPhotoCache(context.files, 0);
     });
   };
 }
 
-/** Works without signal: the phone forgets its tokens whether or not the server hears of it. */
+/** Removes all that the phone holds for the account, unsent reports included. */
+export function forgetAccount(): Thunk {
+  return leaveAccount({ keepUnsent: false });
+}
+
+/** Works without signal. Only unsent reports stay, for when the same account signs in again. */
 export function signOut(): Thunk {
   return (dispatch, _, { client, credentials }) => {
     const data = { refresh_token: credentials.tokens()?.refresh_token };
     client.request({ method: 'post', url: '/auth/sign-out', data }).catch(() => {});
-    return dispatch(forgetAccount());
+    return dispatch(leaveAccount({ keepUnsent: true }));
   };
 }
