@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { OutboxItem } from '../offline/item';
-import { selectItems, selectQueue } from '../offline/outbox';
+import { selectItems, selectQueue, selectSendable } from '../offline/outbox';
 import { selectForecasts, type ShownSpot } from '../offline/shown';
 import { useAppSelector } from '../store/hooks';
 
@@ -13,14 +13,14 @@ export interface OutboxRow {
 }
 
 const selectList = createSelector(
-  [selectItems, selectQueue, selectForecasts],
-  (items, queue, forecasts) => {
-    const stuckSpots = new Set<string>();
-    const rows = items.map((item): OutboxRow => {
-      const isHeld = stuckSpots.has(item.spot_id);
-      if (item.state !== 'waiting') stuckSpots.add(item.spot_id);
-      return { item, spot: forecasts[item.spot_id]?.spot, isHeld };
-    });
+  [selectItems, selectQueue, selectSendable, selectForecasts],
+  (items, queue, sendable, forecasts) => {
+    const movingSpots = new Set(sendable.map(item => item.spot_id));
+    const rows = items.map((item): OutboxRow => ({
+      item,
+      spot: forecasts[item.spot_id]?.spot,
+      isHeld: !movingSpots.has(item.spot_id),
+    }));
     const inState = (state: OutboxItem['state']) => rows.filter(row => row.item.state === state);
     return {
       rows: [...inState('choice'), ...inState('draft'), ...inState('waiting')],

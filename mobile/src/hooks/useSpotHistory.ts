@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
+import { GONE } from '../lib/failure';
 import { spotsApi } from '../lib/spots';
 import { knownSpots } from '../offline/known';
 import { followSpot } from '../offline/outbox';
@@ -51,5 +52,12 @@ export function useSpotHistory(spotId: string): Loadable<SpotHistory> & Paging {
     };
   }, [pages, forecast, known, cached, saved, items]);
 
-  return { ...toLoadable(query), ...usePaging(query), data, fetchedAt: (cached ?? known)?.at };
+  return {
+    ...toLoadable(query),
+    ...usePaging(query),
+    // A spot that is known to be gone says so without signal too.
+    ...(query.isError && !data && cached?.value === null && { error: GONE }),
+    data,
+    fetchedAt: (cached ?? known)?.at,
+  };
 }

@@ -20,10 +20,12 @@ export function localFailure(code: string, message: string): ApiFailure {
 
 export const OFFLINE = localFailure('offline', 'No connection. Try again when you have signal.');
 
-export const SIGNED_OUT: ApiFailure = {
-  status: 401,
-  code: 'signed_out',
-  message: 'Sign in again to carry on.',
+export const SIGNED_OUT = localFailure('signed_out', 'Sign in again to carry on.');
+
+export const GONE: ApiFailure = {
+  status: 404,
+  code: 'not_found',
+  message: 'This is no longer here.',
 };
 
 const refusalBody = errorReply.extend({ spots: z.array(spotSchema).optional() });

@@ -2,7 +2,7 @@ import type { Point, ReportedStatus } from '@tidyround/core';
 import { localFailure, toFailure } from '../lib/failure';
 import { updatesApi } from '../lib/updates';
 import type { Thunk } from '../store/types';
-import { updateDeleted, updateEdited } from './cache';
+import { spotGone, updateDeleted, updateEdited } from './cache';
 import { isRefusedEdit, WAITING, type OutboxItem, type Place } from './item';
 import { dependantsOf, followSpot, selectItems, selectQueue, wasQueued } from './outbox';
 import { changeOutbox, type OutboxWriter } from './outboxStorage';
@@ -144,6 +144,7 @@ export function discard(id: string): Thunk {
         for (const each of [...dependantsOf(item, selectItems(getState())), item]) {
           await giveUp(outbox, each);
         }
+        if (item.place && !isRefusedEdit(item)) dispatch(spotGone({ id, at: stamp() }));
         return true;
       }),
     );

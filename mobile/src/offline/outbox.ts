@@ -70,6 +70,17 @@ export const selectItems = createSelector([selectQueue], queue =>
   queue.filter(item => !item.discarded),
 );
 
+/** The waiting items that no earlier one for the same spot holds back. */
+export const selectSendable = createSelector([selectQueue], queue => {
+  const taken = new Set<string>();
+  return queue.filter(({ spot_id, state, discarded }) => {
+    if (discarded) return true;
+    const isFirst = !taken.has(spot_id);
+    taken.add(spot_id);
+    return isFirst && state === 'waiting';
+  });
+});
+
 export function selectItem(state: AppState, id: string): OutboxItem | undefined {
   return selectItems(state).find(item => item.id === id);
 }

@@ -1,6 +1,6 @@
 import type { PhotoSize } from '@tidyround/core';
 import { api } from '../lib/api';
-import { toFailure, type ApiFailure } from '../lib/failure';
+import { GONE, toFailure } from '../lib/failure';
 import { selectReachable } from '../store/connection';
 import type { AppDispatch, Thunk } from '../store/types';
 import { PHOTO_CACHE_BYTES, trimPhotoCache } from './photoFiles';
@@ -12,7 +12,6 @@ interface PhotoRequest {
 }
 
 const SIZES = ['thumb', 'full'] as const;
-const GONE: ApiFailure = { status: 404, code: 'not_found', message: 'This photo is gone.' };
 
 const isFileName = (photo: string) => photo.includes('.');
 const cacheName = (key: string, size: PhotoSize) => `${key}.${size}.jpg`;

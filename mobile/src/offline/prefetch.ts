@@ -5,7 +5,9 @@ import { pageRequest } from '../lib/paging';
 import { listRequest, type SpotSource } from '../lib/spots';
 import { selectReachable } from '../store/connection';
 import { oneAtATime, type Job, type JobTools } from '../store/jobs';
+import type { AppState } from '../store/types';
 import { detailFetched, listFetched, spotGone } from './cache';
+import { selectSendable } from './outbox';
 import { PHOTO_CACHE_BYTES, trimPhotoCache } from './photoFiles';
 import { loadPhoto } from './photos';
 
@@ -63,21 +65,26 @@ async function fetchAll(tools: JobTools, regionId: string) {
   await trimPhotoCache(tools.files, PHOTO_CACHE_BYTES);
 }
 
+/** Reports get a weak signal to themselves. */
+function selectRegionToFetch(state: AppState): string | null {
+  const isLineFree = selectReachable(state) && selectSendable(state).length === 0;
+  return isLineFree ? state.settings.region_id : null;
+}
+
 /** Fetches what a walk without signal will need, while there is signal. */
 export const prefetch: Job = tools => {
   const { getState, clock, watch } = tools;
   let last = { regionId: '', at: 0 };
 
   const run = oneAtATime(async () => {
-    const regionId = getState().settings.region_id;
+    const regionId = selectRegionToFetch(getState());
     const at = clock.now().getTime();
-    if (!regionId || !selectReachable(getState())) return;
-    if (regionId === last.regionId && at - last.at < EVERY_MS) return;
+    if (!regionId || (regionId === last.regionId && at - last.at < EVERY_MS)) return;
     await fetchAll(tools, regionId).then(
       () => (last = { regionId, at }),
       () => {},
     );
   });
-  watch(state => selectReachable(state) && state.settings.region_id, run);
+  watch(selectRegionToFetch, run);
   tools.onStop(tools.lifecycle.onForeground(run));
 };

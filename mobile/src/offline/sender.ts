@@ -1,12 +1,12 @@
 import { HOUR_MS } from '@tidyround/core';
 import { api, CONTRIBUTION_TAGS } from '../lib/api';
-import { OFFLINE, toFailure, type ApiFailure } from '../lib/failure';
+import { OFFLINE, SIGNED_OUT, toFailure, type ApiFailure } from '../lib/failure';
 import { selectReachable } from '../store/connection';
 import { oneAtATime, type Job } from '../store/jobs';
 import { matchesFound } from './cache';
 import { advance, PHOTO_MISSING } from './delivery';
 import type { OutboxItem } from './item';
-import { selectItems, selectQueue } from './outbox';
+import { selectItems, selectSendable } from './outbox';
 import { noteOnItem } from './outboxStorage';
 
 /** The wait before each retry. One more failure makes a draft. */
@@ -58,19 +58,15 @@ export const sendOutbox: Job = tools => {
 
   function nextItem(): OutboxItem | undefined {
     if (signal.aborted || !selectReachable(getState()) || isResting(EVERY_ITEM)) return undefined;
-    const stuckSpots = new Set<string>();
-    return selectQueue(getState()).find(item => {
-      const isFirst = !stuckSpots.has(item.spot_id);
-      if (!item.discarded) stuckSpots.add(item.spot_id);
-      const isDue = item.failures === 0 || !isResting(item.id);
-      const isOpen = getState().outbox.editing === item.id;
-      return (isFirst || item.discarded) && item.state === 'waiting' && isDue && !isOpen;
-    });
+    const { editing } = getState().outbox;
+    return selectSendable(getState()).find(
+      ({ id, failures }) => id !== editing && (failures === 0 || !isResting(id)),
+    );
   }
 
   async function recover({ id }: OutboxItem, failure: ApiFailure) {
     if (signal.aborted) return;
-    if (failure.status === 429 || failure.status === 401) {
+    if (failure.status === 429 || failure.status === 401 || failure === SIGNED_OUT) {
       return rest(EVERY_ITEM, failure.retryAfterS ? failure.retryAfterS * 1000 : PAUSE_MS);
     }
     if (failure.code === OFFLINE.code && !(await client.isServerUp())) {

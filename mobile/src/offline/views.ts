@@ -9,18 +9,25 @@ import {
 } from '@tidyround/core';
 import type { Asked } from '../lib/api';
 import type { SpotSource } from '../lib/spots';
-import type { Table } from './cacheTables';
+import type { Seen, Table } from './cacheTables';
 import { spotOfPin } from './known';
 import type { Outbox } from './outbox';
 import type { ShownSpot, ShownUpdate } from './shown';
 import { isWithin, rankIn, reachOf } from './sources';
 import { inHistory } from './steps';
 
+function latestOf(replied: ShownSpot, askedAt: number, seen: Seen<ShownSpot> | undefined) {
+  if (!seen || seen.at < askedAt) return replied;
+  if (!seen.value?.pinOnly || replied.pinOnly) return seen.value;
+  const { status, last_update_at, pending } = seen.value;
+  return { ...replied, status, last_update_at, pending };
+}
+
 /** The spots of a reply as they are now, and those that the phone has learnt of since. */
 function caughtUp(replied: readonly ShownSpot[], askedAt: number, shown: Table<ShownSpot>) {
   const byId = new Map(replied.map(spot => [spot.id, spot]));
   return {
-    listed: [...byId].flatMap(([id, spot]) => (id in shown ? (shown[id]?.value ?? []) : spot)),
+    listed: [...byId].flatMap(([id, spot]) => latestOf(spot, askedAt, shown[id]) ?? []),
     newer: Object.values(shown).flatMap(({ at, value }) =>
       value && at > askedAt && !value.hidden && !byId.has(value.id) ? value : [],
     ),
