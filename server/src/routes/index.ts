@@ -4,6 +4,7 @@ import { accountDeletionRoutes } from './accountDeletion';
 import { blockRoutes } from './blocks';
 import { moderationRoutes } from './moderation';
 import { guildRoutes } from './guilds';
+import { pageRoutes } from './pages';
 import { photoRoutes } from './photos';
 import { profileRoutes } from './profiles';
 import { rankingRoutes } from './rankings';
@@ -30,6 +31,7 @@ export const routesByTopic: Record<string, Route[]> = {
   Moderation: moderationRoutes,
   Blocks: blockRoutes,
   'Account deletion': accountDeletionRoutes,
+  'Public pages': pageRoutes,
 };
 
 export const routes = Object.values(routesByTopic).flat();
