@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { SIGN_IN_CODE, USERNAME_LENGTH } from '../limits';
-import { countSchema, idSchema, regionIdSchema, storableString } from './fields';
+import { countSchema, errorReply, idSchema, regionIdSchema, storableString } from './fields';
 
 /** Keyboards for other scripts type full-width digits, and pasted text brings invisible marks. */
 const typedToken = z
@@ -61,6 +61,8 @@ export type CodeRequest = z.infer<typeof codeRequest>;
 
 export const verifyRequest = codeRequest.safeExtend({ code: signInCodeSchema });
 export type VerifyRequest = z.infer<typeof verifyRequest>;
+
+export const wrongCodeReply = errorReply.extend({ attempts_left: countSchema });
 
 export const refreshRequest = z.object({ refresh_token: storableString.min(1).max(512) });
 

@@ -10,6 +10,7 @@ export const systemRoutes = [
     summary: 'Check that the server and its database answer',
     access: 'public',
     reply: z.object({ status: z.literal('ok') }),
+    refusals: { 503: ['database_unavailable'] },
     handle: ({ context }) => checkHealth(context),
   }),
   route({
