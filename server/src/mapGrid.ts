@@ -1,8 +1,9 @@
 import type { Bounds, Point } from '@tidyround/core';
 
 /** Level 0 cuts the world into squares of 30°, and each further level cuts a square into nine. */
-const LEVELS = Array.from({ length: 10 }, (_, level) => level);
+export const LEVELS = Array.from({ length: 10 }, (_, level) => level);
 export const FINEST_LEVEL = LEVELS.length - 1;
+export const cellDegrees = (level: number) => 30 / 3 ** level;
 
 /** As many clusters as fit a phone's screen without covering each other. */
 const MAX_CELLS_IN_VIEW = 128;
@@ -22,7 +23,7 @@ export interface CellWindow {
 type Span = [first: number, last: number];
 
 function cellAt(level: number, { lat, lng }: Point): Cell {
-  const degrees = 30 / 3 ** level;
+  const degrees = cellDegrees(level);
   return { level, y: Math.floor((lat + 90) / degrees), x: Math.floor((lng + 180) / degrees) };
 }
 
