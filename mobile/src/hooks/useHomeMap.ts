@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { boundsContain, type Point } from '@tidyround/core';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { shouldFollow, streetInView, walkingView, WORLD } from '../places/framing';
-import { pinOf } from '../places/markers';
 import { NO_POSITION } from '../places/spotWords';
 import { useChosenRegion } from './useChosenRegion';
 import { useOnline } from './useOnline';
@@ -10,17 +9,18 @@ import { usePosition } from './usePosition';
 import { useRegionLookup } from './useRegionAt';
 import { useSettings } from './useSettings';
 import { useSpotMap } from './useSpotMap';
+import { useSpotPreview } from './useSpotPreview';
 
-/** Home's map: where it looks, and which spots are open in the preview. */
+/** Home's map, which follows the person's position and their choice of region. */
 export function useHomeMap() {
   const region = useChosenRegion();
   const { change } = useSettings();
   const regionAt = useRegionLookup();
   const { position, locating, locate } = usePosition({ onFocus: true });
   const map = useSpotMap(region?.bounds ?? WORLD);
+  const preview = useSpotPreview(map);
   const canMove = useIsFocused() && map.isReady;
   const online = useOnline();
-  const [openIds, open] = useState<string[]>([]);
   const [problem, setProblem] = useState<string>();
 
   const followed = useRef<Point>(undefined);
@@ -39,7 +39,7 @@ export function useHomeMap() {
   const frameRegion = useEffectEvent(() => {
     if (!region || region.id === framedRegionId.current) return;
     framedRegionId.current = region.id;
-    open([]);
+    preview.close();
     map.show(region.bounds);
   });
   useEffect(() => {
@@ -67,15 +67,14 @@ export function useHomeMap() {
     await adoptRegionAt(fix);
   }
 
-  const openId = openIds.length === 1 ? openIds[0] : undefined;
-  const pins = useMemo(
-    () => map.spots.map(spot => ({ ...pinOf(spot, map.now), highlighted: spot.id === openId })),
-    [map.spots, map.now, openId],
-  );
-  const closePreview = () => open([]);
-
   return {
-    props: { ...map.props, pins, position, onPinsPress: open, onPress: closePreview },
+    props: {
+      ...map.props,
+      position,
+      pins: preview.pins,
+      onPinsPress: preview.open,
+      onPress: preview.close,
+    },
     query: map.query,
     position,
     /** The list that matches what the map shows. */
@@ -83,7 +82,6 @@ export function useHomeMap() {
       position && boundsContain(map.view, position) ? ('nearby' as const) : ('region' as const),
     lookingAt: streetInView(map.view),
     nearMe: { go: goNearMe, locating, problem, dismiss: () => setProblem(undefined) },
-    openIds,
-    closePreview,
+    preview,
   };
 }

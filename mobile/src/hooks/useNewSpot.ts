@@ -87,7 +87,9 @@ export function useNewSpot({ navigation }: ScreenProps<'NewSpot'>) {
     resumed,
     startOver,
     /** The server's answer came after the person had gone on to the details. */
-    hasUnseenMatch: check.matches.some(({ spot }) => !ruledOut?.includes(spot.id)),
+    hasUnseenMatch: check.matches.some(
+      ({ spot }) => spot.id !== draft.id && !ruledOut?.includes(spot.id),
+    ),
     join: (spotId: string) => navigation.navigate('AddUpdate', { spotId, fromNewSpot: true }),
     toDetails: () => setRuledOut(check.matches.map(({ spot }) => spot.id)),
     toPlace: () => setRuledOut(null),

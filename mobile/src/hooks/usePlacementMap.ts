@@ -31,7 +31,7 @@ export function usePlacementMap({ place, pin, check }: NewSpotFlow, around: Poin
   const { lat, lng } = place?.point ?? {};
   useEffect(() => {
     if (map.isReady) showFix();
-  }, [map.isReady, pin.position, lat, lng]);
+  }, [map.isReady, pin.position, lat, lng, place?.accuracyM]);
 
   function onPress(point: Point) {
     pin.moveTo(point);

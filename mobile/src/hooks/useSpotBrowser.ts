@@ -36,5 +36,6 @@ export function useSpotBrowser(scope: Scope) {
     return list.refetch();
   };
 
-  return { query: where && { ...list, refetch }, centre, locator, filters, setFilters };
+  const listKey = [scope, region?.id, filters.status, filters.savedOnly].join();
+  return { query: where && { ...list, refetch }, listKey, centre, locator, filters, setFilters };
 }

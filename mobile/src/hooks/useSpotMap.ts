@@ -9,6 +9,8 @@ import { useNow } from './useNow';
 
 const NO_SPOTS: ShownSpot[] = [];
 
+export type SpotMap = ReturnType<typeof useSpotMap>;
+
 /** What every map of spots does: it loads what is in view, and zooms into a tapped cluster. */
 export function useSpotMap(firstView: Bounds) {
   const ref = useRef<MapHandle>(null);

@@ -37,6 +37,15 @@ export function isTooWideToPlace(view: Bounds, pin: Point): boolean {
   return heightOf(view) > ZOOM_STEP * heightOf(placingView(pin));
 }
 
+/** The same view, moved just enough to lift `point` out of its lower half. Null if it is not there. */
+export function liftedAboveSheet(view: Bounds, point: Point): Bounds | null {
+  const centre = centreOf(view);
+  if (point.lat >= centre.lat) return null;
+  // A little smaller, so that fitting it on the screen never zooms out.
+  const reach = { lat: heightOf(view) * 0.49, lng: longitudeSpan(view) * 0.49 };
+  return boundsReaching({ lat: point.lat - reach.lat / 8, lng: centre.lng }, reach);
+}
+
 /** The middle of a view that is close enough to mean one place. */
 export function streetInView(view: Bounds): Point | undefined {
   const centre = centreOf(view);

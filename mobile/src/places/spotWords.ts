@@ -14,17 +14,23 @@ export function statusWords(spot: ShownSpot, now: Date): string {
   return status === 'unknown' ? `${word}, ${LAST_KNOWN[spot.status]}` : word;
 }
 
-/** "Updated 3 h ago · 120 m away" */
-export function updatedAndDistance(spot: ShownSpot, now: Date, from?: Point): string {
-  const updated = `Updated ${formatAgo(spot.last_update_at, now)}`;
-  if (!from) return updated;
-  const away = `${formatDistance(metresBetween(from, spot))} away`;
-  return `${updated} · ${away.replaceAll(' ', '\u00a0')}`;
+/** The two short lines on a spot's card, the weightier first. */
+export type SpotFacts = [string, string];
+
+const updated = (spot: ShownSpot, now: Date) => `Updated ${formatAgo(spot.last_update_at, now)}`;
+const visits = (spot: ShownSpot) => (spot.pinOnly ? '' : countOf(spot.update_count, 'visit'));
+
+export function listFacts(spot: ShownSpot, now: Date, from: Point | undefined): SpotFacts {
+  if (!from) return [updated(spot, now), visits(spot)];
+  return [`${formatDistance(metresBetween(from, spot))} away`, updated(spot, now)];
 }
 
-export function daysSinceUpdate(spot: ShownSpot, now: Date): string {
+export function savedFacts(spot: ShownSpot, now: Date): SpotFacts {
   const days = Math.floor((now.getTime() - Date.parse(spot.last_update_at)) / DAY_MS);
-  return days < 1 ? updatedAndDistance(spot, now) : `${countOf(days, 'day')} since last update`;
+  return [
+    days < 1 ? updated(spot, now) : `${countOf(days, 'day')} since last update`,
+    visits(spot),
+  ];
 }
 
 export const NO_SPOTS_YET = 'No spots here yet. Add the first one.';

@@ -6,6 +6,5 @@ import type { ScreenProps } from '../navigation/routes';
 export function NewSpotScreen(props: ScreenProps<'NewSpot'>) {
   const flow = useNewSpot(props);
   if (flow.step === 'details') return <DetailsStep flow={flow} />;
-  // Starting over gives the draft a new id, and with it empty fields.
-  return <PlaceStep key={flow.draft.id} flow={flow} around={props.route.params?.around} />;
+  return <PlaceStep flow={flow} around={props.route.params?.around} />;
 }

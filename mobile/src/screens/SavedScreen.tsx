@@ -6,7 +6,7 @@ import { SpotCard } from '../components/spots/SpotCard';
 import { useNow } from '../hooks/useNow';
 import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
 import { useSpotList } from '../hooks/useSpotList';
-import { daysSinceUpdate } from '../places/spotWords';
+import { savedFacts } from '../places/spotWords';
 
 export function SavedScreen() {
   const now = useNow();
@@ -16,7 +16,7 @@ export function SavedScreen() {
       <PagedList
         query={saved}
         keyOf={spot => spot.id}
-        renderItem={spot => <SpotCard spot={spot} facts={daysSinceUpdate(spot, now)} />}
+        renderItem={spot => <SpotCard spot={spot} facts={savedFacts(spot, now)} />}
         header={
           saved.data?.length ? <AppText variant="secondary">Longest unchecked first</AppText> : null
         }

@@ -1,6 +1,7 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { Segments } from '../components/common/Segments';
-import { NewSpotButton } from '../components/spots/NewSpotButton';
 import { SpotBrowser } from '../components/spots/SpotBrowser';
 import { useChosenRegion } from '../hooks/useChosenRegion';
 import { useLocationMode } from '../hooks/useLocationMode';
@@ -18,6 +19,15 @@ export function SpotListScreen({ route, navigation }: ScreenProps<'SpotList'>) {
   return (
     <Screen
       title={scope === 'nearby' ? 'Spots near you' : (region?.name ?? 'Spots')}
+      actions={
+        <IconButton
+          label="New spot"
+          icon={Plus}
+          tone="link"
+          size={28}
+          onPress={() => navigation.navigate('NewSpot')}
+        />
+      }
       scroll={false}
       pinned={
         usesDevice && (
@@ -31,7 +41,6 @@ export function SpotListScreen({ route, navigation }: ScreenProps<'SpotList'>) {
       }
     >
       <SpotBrowser scope={scope} />
-      <NewSpotButton />
     </Screen>
   );
 }

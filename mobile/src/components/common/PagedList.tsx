@@ -19,8 +19,6 @@ interface PagedListProps<Item> {
   empty: NoticeProps;
   /** Leaves no gap between rows. */
   joined?: boolean;
-  /** Room after the last row, for a button that floats over the list. */
-  endRoom?: number;
   /** False leaves the next page to "Show more". */
   loadsOnSight?: boolean;
   listRef?: Ref<FlashListRef<Item>>;
@@ -39,7 +37,6 @@ export function PagedList<Item>({
   header,
   empty,
   joined,
-  endRoom = 0,
   loadsOnSight = true,
   listRef,
 }: PagedListProps<Item>) {
@@ -69,14 +66,14 @@ export function PagedList<Item>({
       // New rows arrive at the top, where they should be seen, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: space.m + endRoom }]}
+      contentContainerStyle={styles.content}
       {...pull}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.m, paddingTop: space.xs },
+  content: { paddingHorizontal: space.m, paddingTop: space.xs, paddingBottom: space.m },
   header: { gap: space.m },
   aboveRows: { marginBottom: space.s },
   gap: { height: space.s },

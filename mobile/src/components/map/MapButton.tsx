@@ -9,8 +9,8 @@ import { Tappable, type TappableProps } from '../common/Tappable';
 interface MapButtonProps extends Pick<TappableProps, 'label' | 'onPress' | 'style'> {
   icon: LucideIcon;
   endIcon?: LucideIcon;
-  iconOnly?: boolean;
-  spokenLabel?: string;
+  /** Shown in place of the label. Null leaves the icon alone. */
+  words?: string | null;
   /** Without its shadow, where there is no map beneath. */
   flat?: boolean;
   busy?: boolean;
@@ -18,19 +18,19 @@ interface MapButtonProps extends Pick<TappableProps, 'label' | 'onPress' | 'styl
 
 /** A pill that floats over a map. */
 export function MapButton(props: MapButtonProps) {
-  const { label, spokenLabel = label, icon, endIcon, iconOnly, flat, busy, style, onPress } = props;
+  const { label, words = label, icon, endIcon, flat, busy, style, onPress } = props;
   const styles = useStyles();
   return (
     <Tappable
-      label={spokenLabel}
+      label={label}
       aria-busy={busy}
       onPress={onPress}
       style={[styles.pill, !flat && floating, style]}
     >
       {busy ? <Spinner /> : <Glyph icon={icon} tone="link" />}
-      {!iconOnly && (
+      {words !== null && (
         <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {label}
+          {words}
         </AppText>
       )}
       {endIcon && <Glyph icon={endIcon} tone="textSecondary" size={16} />}

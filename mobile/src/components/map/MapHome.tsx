@@ -9,9 +9,9 @@ import { space, TARGET } from '../../styles/metrics';
 import { Banner } from '../common/Banner';
 import { Column, Row } from '../common/Layout';
 import { HomeNotices } from '../spots/HomeNotices';
-import { NEW_SPOT_BUTTON_SIZE, NewSpotButton } from '../spots/NewSpotButton';
 import { MapButton } from './MapButton';
 import { MapStatus } from './MapStatus';
+import { NEW_SPOT_BUTTON_SIZE, NewSpotButton } from './NewSpotButton';
 import { PreviewSheet } from './PreviewSheet';
 import { RegionChip } from './RegionChip';
 
@@ -21,7 +21,7 @@ export function MapHome() {
   const navigation = useNavigation();
   const insets = useScreenInsets();
   const home = useHomeMap();
-  const { nearMe } = home;
+  const { nearMe, preview } = home;
   const top = insets.top + space.s;
 
   return (
@@ -46,7 +46,7 @@ export function MapHome() {
         />
       </Row>
       <NewSpotButton around={home.lookingAt} />
-      <PreviewSheet spotIds={home.openIds} from={home.position} onClose={home.closePreview} />
+      <PreviewSheet spotIds={preview.spotIds} from={home.position} onClose={preview.close} />
     </View>
   );
 }

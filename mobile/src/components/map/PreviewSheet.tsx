@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPOT_GONE } from '../../history/story';
 import { useNow } from '../../hooks/useNow';
 import { useSpotHistory } from '../../hooks/useSpotHistory';
-import { updatedAndDistance } from '../../places/spotWords';
+import { listFacts } from '../../places/spotWords';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Column, Row } from '../common/Layout';
@@ -26,14 +26,14 @@ function Preview({ spotId, from, alone }: { spotId: string; from?: Point; alone:
     );
   }
 
-  const facts = updatedAndDistance(spot, now, from);
+  const facts = listFacts(spot, now, from);
   if (!alone) return <SpotCard spot={spot} facts={facts} />;
 
   const params = { spotId: spot.id };
   const openHistory = () => navigation.navigate('SpotDetail', params);
   return (
     <Column gap="m">
-      <SpotGlance spot={spot} facts={facts} onPress={openHistory} />
+      <SpotGlance spot={spot} facts={facts.filter(Boolean).join(' · ')} onPress={openHistory} />
       <Row wrap>
         <Button variant="secondary" label="History" onPress={openHistory} style={styles.action} />
         <Button

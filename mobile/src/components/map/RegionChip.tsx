@@ -12,8 +12,8 @@ export function RegionChip({ flat }: { flat?: boolean }) {
       flat={flat}
       icon={Globe}
       endIcon={ChevronDown}
-      label={region?.name ?? 'Choose region'}
-      spokenLabel={region && `Region: ${region.name}`}
+      label={region ? `Region: ${region.name}` : 'Choose region'}
+      words={region?.name}
       onPress={() => navigation.navigate('RegionPicker')}
     />
   );

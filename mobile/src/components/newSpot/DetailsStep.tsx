@@ -1,22 +1,21 @@
 import { DESCRIPTION_LENGTH, DUPLICATE_RADIUS_M } from '@tidyround/core';
-import { StyleSheet } from 'react-native';
 import { useIsSuspended } from '../../hooks/useIsSuspended';
 import type { NewSpotFlow } from '../../hooks/useNewSpot';
 import { useNewSpotForm } from '../../hooks/useNewSpotForm';
 import { usePhotoCheck } from '../../hooks/usePhotoCheck';
-import { OUTSIDE_REGIONS, regionWords } from '../../places/placeWords';
-import { AppText } from '../common/AppText';
+import { OUTSIDE_REGIONS } from '../../places/placeWords';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { Checkbox } from '../common/Checkbox';
 import { FormField } from '../common/FormField';
-import { Row } from '../common/Layout';
 import { Screen } from '../common/Screen';
 import { StatusBadge } from '../common/StatusBadge';
 import { AwardLine } from '../history/AwardLine';
 import { SuspendedBanner } from '../moderation/SuspendedBanner';
 import { PhotoCheckSheet } from '../photos/PhotoCheckSheet';
 import { PhotoField } from '../photos/PhotoField';
+import { PlaceFacts } from './PlaceFacts';
 
 export function DetailsStep({ flow }: { flow: NewSpotFlow }) {
   const { draft, check } = flow;
@@ -52,12 +51,6 @@ export function DetailsStep({ flow }: { flow: NewSpotFlow }) {
           action={{ label: 'Compare', onPress: flow.toPlace }}
         />
       )}
-      <Row>
-        <StatusBadge status="has_trash" />
-        <AppText variant="secondary" numberOfLines={1} style={styles.region}>
-          {regionWords(check.region)}
-        </AppText>
-      </Row>
       <FormField
         control={form.control}
         name="text"
@@ -68,11 +61,13 @@ export function DetailsStep({ flow }: { flow: NewSpotFlow }) {
         onChangeText={text => flow.change({ text })}
       />
       <PhotoField value={draft.photo} check={photoCheck} />
+      <Card>
+        <StatusBadge status="has_trash" />
+        <PlaceFacts flow={flow} />
+      </Card>
       {!isSuspended && (
         <AwardLine kind="initial" spotId={draft.id} hasPhoto={draft.photo !== null} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ region: { flex: 1 } });

@@ -26,8 +26,7 @@ export function MatchesMap({ point, matches }: { point: Point; matches: Candidat
 
 const styles = StyleSheet.create({
   frame: {
-    flexGrow: 1,
-    minHeight: 200,
+    height: 240,
     overflow: 'hidden',
     borderRadius: radius.card,
     pointerEvents: 'box-only',

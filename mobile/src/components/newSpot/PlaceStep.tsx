@@ -1,12 +1,12 @@
 import type { Point } from '@tidyround/core';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import MapIcon from 'lucide-react-native/icons/map';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { NewSpotFlow } from '../../hooks/useNewSpot';
 import { MATCH_QUESTION } from '../../places/candidates';
 import { space } from '../../styles/metrics';
-import { Banner } from '../common/Banner';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { SuspendedBanner } from '../moderation/SuspendedBanner';
@@ -15,6 +15,7 @@ import { CoordinatesField } from '../spots/CoordinatesField';
 import { CandidateList } from './CandidateList';
 import { CheckStatus } from './CheckStatus';
 import { DifferentPlaceButton } from './DifferentPlaceButton';
+import { DraftBanner } from './DraftBanner';
 import { PlaceFacts } from './PlaceFacts';
 import { PlacementMap } from './PlacementMap';
 import { PlaceWarning } from './PlaceWarning';
@@ -23,6 +24,12 @@ export function PlaceStep({ flow, around }: { flow: NewSpotFlow; around?: Point 
   const { place, check, onMap } = flow;
   const isUsable = place !== null && !check.isOutside;
   const joining = { lettered: onMap, onJoin: flow.join };
+
+  const panel = useRef<ScrollView>(null);
+  const nearestId = check.matches[0]?.spot.id;
+  useEffect(() => {
+    if (nearestId) panel.current?.scrollTo({ y: 0 });
+  }, [nearestId]);
 
   return (
     <Screen
@@ -38,20 +45,17 @@ export function PlaceStep({ flow, around }: { flow: NewSpotFlow; around?: Point 
     >
       {onMap && <PlacementMap flow={flow} around={around} />}
       <ScrollView
+        ref={panel}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         <SuspendedBanner />
         <LocationRefusedBanner />
-        {flow.resumed && (
-          <Banner
-            icon={PencilLine}
-            message="Your draft was kept"
-            action={{ label: 'Start over', onPress: flow.startOver }}
-          />
+        <DraftBanner flow={flow} />
+        {!onMap && (
+          <CoordinatesField key={flow.draft.id} initial={place?.point} onChange={flow.pin.moveTo} />
         )}
-        {!onMap && <CoordinatesField initial={place?.point} onChange={flow.pin.moveTo} />}
         {!onMap && <PlaceFacts flow={flow} />}
         <PlaceWarning flow={flow} />
         <CandidateList title={MATCH_QUESTION} candidates={check.matches} {...joining} />
@@ -61,6 +65,11 @@ export function PlaceStep({ flow, around }: { flow: NewSpotFlow; around?: Point 
         )}
         {onMap && <PlaceFacts flow={flow} />}
         {isUsable && <CheckStatus check={check} />}
+        {onMap && place && (
+          <AppText variant="secondary" centred>
+            To move the pin, tap the map or hold and drag it.
+          </AppText>
+        )}
         <Button
           variant={onMap ? 'link' : 'secondary'}
           icon={onMap ? Keyboard : MapIcon}

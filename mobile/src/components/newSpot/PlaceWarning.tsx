@@ -15,7 +15,7 @@ export function PlaceWarning({ flow: { place, check, pin } }: { flow: NewSpotFlo
     <Banner
       kind="warning"
       title="Check the pin"
-      message={`It may be ${formatDistance(doubtM)} off. Drag it to the litter.`}
+      message={`It may be ${formatDistance(doubtM)} from the litter.`}
     />
   );
 }

@@ -5,13 +5,20 @@ import { useDevice } from '../../device/context';
 import type { NewSpotFlow } from '../../hooks/useNewSpot';
 import { usePlacementMap } from '../../hooks/usePlacementMap';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { accuracyWords } from '../../places/placeWords';
 import { space } from '../../styles/metrics';
 import { MapButton } from '../map/MapButton';
 import { MapHint } from '../map/MapHint';
 
-/** The title bar, one whole match and the footer. The map takes the rest, and never changes size. */
+/** The title bar, one whole match and the footer. */
 const ROOM_FOR_A_MATCH = 390;
 const LEAST_HEIGHT = 170;
+const LARGEST_SHARE = 0.42;
+
+/** The same with or without matches, so the map never shifts under a finger. */
+function mapHeight(usable: number): number {
+  return Math.max(LEAST_HEIGHT, Math.min(usable - ROOM_FOR_A_MATCH, usable * LARGEST_SHARE));
+}
 
 function hintFor({ place, pin }: NewSpotFlow, isRough: boolean): string | null {
   if (isRough) return 'Tap again to place it exactly';
@@ -25,15 +32,16 @@ export function PlacementMap({ flow, around }: { flow: NewSpotFlow; around?: Poi
   const usable = useWindowDimensions().height - insets.top - insets.bottom;
   const { props, isRough } = usePlacementMap(flow, around);
   const hint = hintFor(flow, isRough);
+  const accuracy = flow.pin.position && accuracyWords(flow.pin.position.accuracyM);
 
   return (
-    <View style={{ height: Math.max(LEAST_HEIGHT, usable - ROOM_FOR_A_MATCH) }}>
+    <View style={{ height: mapHeight(usable) }}>
       <Map {...props} />
       <View style={styles.hint}>{hint ? <MapHint>{hint}</MapHint> : null}</View>
       {flow.pin.usesDevice && (
         <MapButton
-          iconOnly
           label="Use my position"
+          words={accuracy ? `± ${accuracy}` : null}
           icon={LocateFixed}
           busy={flow.pin.locating}
           onPress={flow.pin.moveToDevice}

@@ -8,13 +8,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { type Scope, useSpotBrowser } from '../../hooks/useSpotBrowser';
-import { NO_POSITION, NO_SPOTS_YET, updatedAndDistance } from '../../places/spotWords';
+import { NO_POSITION, NO_SPOTS_YET, listFacts } from '../../places/spotWords';
 import { space } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { PagedList } from '../common/PagedList';
-import { NEW_SPOT_BUTTON_SIZE } from './NewSpotButton';
 import { SpotCard } from './SpotCard';
 import { SpotFilterChips } from './SpotFilterChips';
 
@@ -27,7 +26,7 @@ const ORDER = {
 export function SpotBrowser({ scope, notices }: { scope: Scope; notices?: ReactNode }) {
   const navigation = useNavigation();
   const now = useNow();
-  const { query, centre, locator, filters, setFilters } = useSpotBrowser(scope);
+  const { query, listKey, centre, locator, filters, setFilters } = useSpotBrowser(scope);
 
   if (!query && scope === 'region') {
     return (
@@ -66,10 +65,10 @@ export function SpotBrowser({ scope, notices }: { scope: Scope; notices?: ReactN
       </View>
       <PagedList
         // Another list starts from its top.
-        key={[scope, filters.status, filters.savedOnly].join()}
+        key={listKey}
         query={query}
         keyOf={spot => spot.id}
-        renderItem={spot => <SpotCard spot={spot} facts={updatedAndDistance(spot, now, centre)} />}
+        renderItem={spot => <SpotCard spot={spot} facts={listFacts(spot, now, centre)} />}
         header={
           <Column>
             {notices}
@@ -77,7 +76,6 @@ export function SpotBrowser({ scope, notices }: { scope: Scope; notices?: ReactN
           </Column>
         }
         empty={isFiltered ? noneMatch : { icon: MapPinPlus, message: NO_SPOTS_YET }}
-        endRoom={NEW_SPOT_BUTTON_SIZE + space.m}
       />
     </>
   );

@@ -21,7 +21,6 @@ interface SpotGlanceProps {
   tag?: string;
   /** What a tap does, where that is not opening the spot. */
   action?: string;
-  lines?: number;
   onPress(): unknown;
   style?: StyleProp<ViewStyle>;
   /** Drawn underneath, as part of the same control. */
@@ -30,7 +29,7 @@ interface SpotGlanceProps {
 
 /** A spot as one control: its photo at the left, then status and description. */
 export function SpotGlance(props: SpotGlanceProps) {
-  const { spot, facts, tag, action, lines = 2, onPress, style, children } = props;
+  const { spot, facts, tag, action, onPress, style, children } = props;
   const now = useNow();
   const { description, photo } = useSpotContent(spot);
   const status = displayStatus(spot, now);
@@ -52,7 +51,7 @@ export function SpotGlance(props: SpotGlanceProps) {
             {spot.pending && <PendingBadge state={spot.pending} />}
             {spot.hidden && <StatusBadge status="hidden" />}
           </Row>
-          <AppText numberOfLines={lines} tone={description ? 'text' : 'textSecondary'}>
+          <AppText numberOfLines={2} tone={description ? 'text' : 'textSecondary'}>
             {text}
           </AppText>
           {facts ? <AppText variant="secondary">{facts}</AppText> : null}
