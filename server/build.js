@@ -6,7 +6,7 @@ buildSync({
   absWorkingDir: __dirname,
   entryPoints: ['src/main.ts', 'src/commands/migrate.ts', 'src/commands/moderator.ts'],
   entryNames: '[name]',
-  outdir: process.argv[2] ?? 'dist',
+  outdir: 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import { systemClock } from '@tidyround/core';
 import { createApp } from './app';
 import { openMigratedDatabase, runCommand } from './commands/command';
 import type { Context } from './context';
+import { SetupProblem } from './errors';
 import { createLogger } from './logger';
 import { preparePhotoFolder } from './media/photoFiles';
 import { smtpMailer } from './messaging/mail';
@@ -11,28 +12,46 @@ import { smsGateway } from './messaging/sms';
 import { startJanitor } from './services/janitor';
 import { readSettings } from './settings';
 
-const QUERY_TIMEOUT_MS = 15_000;
+/** A silent database holds up no request for long, and a silent server holds no lock for long. */
+const DATABASE_TIMEOUTS_MS = { query_timeout: 15_000, idle_in_transaction_session_timeout: 30_000 };
+/** Longer than proxies keep a connection, or they would send on one that is just closing. */
+const KEEP_ALIVE_MS = 130_000;
 const SHUTDOWN_GRACE_MS = 10_000;
+
+async function listen(context: Context): Promise<Server> {
+  const { host, port } = context.settings;
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context));
+  await once(server.listen(port, host), 'listening').catch(({ message }: Error) => {
+    throw new SetupProblem(`${message}\nSet another HOST or PORT.`);
+  });
+  return server;
+}
+
+async function finishRequests(server: Server): Promise<void> {
+  setInterval(() => server.closeIdleConnections(), 100).unref();
+  setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  await once(server.close(), 'close');
+}
 
 runCommand(async () => {
   const settings = readSettings(process.env);
   await preparePhotoFolder(settings.photoDir);
   const context: Context = {
     settings,
-    db: await openMigratedDatabase(settings.databaseUrl, { query_timeout: QUERY_TIMEOUT_MS }),
+    db: await openMigratedDatabase(settings.databaseUrl, DATABASE_TIMEOUTS_MS),
     mailer: smtpMailer(settings.smtpUrl, settings.mailFrom),
     sms: settings.smsGatewayUrl ? smsGateway(settings.smsGatewayUrl) : null,
     clock: systemClock,
     logger: createLogger(settings.logLevel),
   };
-  const server = createServer(createApp(context)).listen(settings.port, settings.host);
-  await once(server, 'listening');
+  const server = await listen(context);
   const stopJanitor = startJanitor(context);
   context.logger.info({ listening: server.address() }, 'Tidyround is ready');
 
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-  await once(server.close(), 'close');
+  // The listeners stay on, because npm passes on a signal that this process has had already.
+  await new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  context.logger.info('Tidyround is stopping');
+  await finishRequests(server);
   await stopJanitor();
   await context.db.end();
 });

@@ -1,6 +1,5 @@
 import type { Queryable } from './pool';
-import type { Member } from './signIns';
-import { updateVisibleTo } from './visibility';
+import { updateVisibleTo, type Viewer, viewerValues } from './visibility';
 
 export interface PhotoClaim {
   key: string;
@@ -29,13 +28,13 @@ export async function attachPhoto(tx: Queryable, { key, ownerId, updateId }: Pho
   return rowCount === 1;
 }
 
-export async function canSeePhoto(db: Queryable, key: string, viewer: Member): Promise<boolean> {
+export async function canSeePhoto(db: Queryable, key: string, viewer: Viewer): Promise<boolean> {
   const { rowCount } = await db.query(
     `SELECT FROM photos p
      WHERE p.key = $1 AND (p.owner_id = $2 OR EXISTS (
        SELECT FROM updates u JOIN spots s ON s.id = u.spot_id
        WHERE u.id = p.update_id AND ${updateVisibleTo('$2', '$3')}))`,
-    [key, viewer.id, viewer.role === 'moderator'],
+    [key, ...viewerValues(viewer)],
   );
   return rowCount === 1;
 }

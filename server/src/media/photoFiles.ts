@@ -28,5 +28,7 @@ export function readPhotoFile(folder: string, key: string, size: PhotoSize): Pro
 }
 
 export async function removePhotoFiles(folder: string, key: string) {
+  // A missing file counts as removed, but not when the whole folder is missing: it may come back.
+  await access(folder);
   await Promise.all(SIZES.map(size => rm(pathOf(folder, key, size), { force: true })));
 }

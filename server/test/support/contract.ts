@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import { errorReply } from '@tidyround/core';
+import { refusalsOf } from '../../../tools/openapi/refusals';
 import { routes } from '../../src/routes';
 
 const patterns = routes.map(route => ({
@@ -12,6 +13,9 @@ export function checkAgainstContract(call: string, { status, body }) {
   const route = patterns.find(({ pattern }) => pattern.test(call))?.route;
   if (status >= 400) {
     assert(errorReply.safeParse(body).success, `${call} gave a malformed ${status}`);
+    const isDeclared =
+      !route || status === 500 || refusalsOf(route)[status]?.includes(body.error.code);
+    assert(isDeclared, `${call} gave ${status} ${body.error.code}, which is not in its refusals`);
     return;
   }
   assert(route?.statuses.includes(status), `${call} gave ${status}, which it does not declare`);

@@ -3,7 +3,7 @@ import { startTestServer, type TestServer } from './testServer';
 
 export { bodyOf, type Reply } from './client';
 export { TEST_START } from './clock';
-export { tally, times } from './many';
+export { outcomeOf, tally, times } from './many';
 export { plainImage, smallJpeg } from './photos';
 export type { TestServer } from './testServer';
 export { LONDON, type TestUser } from './users';

@@ -5,11 +5,13 @@ export function times<Result>(count: number, call: (index: number) => Promise<Re
   return Promise.all(Array.from({ length: count }, (_, index) => call(index)));
 }
 
-/** Counts replies by error code, or by status where they succeeded: `{ 201: 1, guild_full: 3 }`. */
+/** A refusal's code, or the status of a success. */
+export const outcomeOf = ({ status, body }: Reply) => body?.error?.code ?? status;
+
+/** Counts replies by outcome: `{ 201: 1, guild_full: 3 }`. */
 export function tally(replies: Reply[]) {
   const counts: Record<string, number> = {};
-  for (const { status, body } of replies) {
-    const outcome = body?.error?.code ?? status;
+  for (const outcome of replies.map(outcomeOf)) {
     counts[outcome] = (counts[outcome] ?? 0) + 1;
   }
   return counts;
