@@ -34,8 +34,10 @@ export const photoKeySchema = z.string().regex(/^[\w-]{1,64}$/, 'This is not a p
 
 const LATITUDE_RANGE = 'Latitude runs from -90 to 90';
 const LONGITUDE_RANGE = 'Longitude runs from -180 to 180';
-export const latitudeSchema = z.number().min(-90, LATITUDE_RANGE).max(90, LATITUDE_RANGE);
-export const longitudeSchema = z.number().min(-180, LONGITUDE_RANGE).max(180, LONGITUDE_RANGE);
+/** A rounding error away from 0° is 0°. Squaring it would underflow in PostgreSQL. */
+const degrees = z.number().overwrite(value => (Math.abs(value) < 1e-15 ? 0 : value));
+export const latitudeSchema = degrees.min(-90, LATITUDE_RANGE).max(90, LATITUDE_RANGE);
+export const longitudeSchema = degrees.min(-180, LONGITUDE_RANGE).max(180, LONGITUDE_RANGE);
 
 export const pageQuery = z.object({ cursor: storableString.max(200).optional() });
 export const nextCursorSchema = z.string().nullable();

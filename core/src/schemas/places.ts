@@ -8,6 +8,7 @@ export function numbersParam(count: number, message: string) {
   return z
     .string(message)
     .regex(new RegExp(`^${DECIMAL}(,${DECIMAL}){${count - 1}}$`), message)
+    .describe(message)
     .transform(text => text.split(',').map(Number));
 }
 

@@ -83,6 +83,14 @@ export const spotsQuery = pageQuery
   .refine(({ bbox, near, region }) => [bbox, near, region].filter(Boolean).length === 1, {
     path: ['bbox'],
     message: 'Give exactly one of bbox, near and region',
+  })
+  .refine(({ bbox, cursor }) => !bbox || cursor === undefined, {
+    path: ['cursor'],
+    message: 'The map has no pages',
+  })
+  .refine(({ bbox, status, saved }) => !bbox || !(status || saved), {
+    path: ['bbox'],
+    message: 'The map has no filters. Use status and saved with near or region',
   });
 export type SpotsQuery = z.infer<typeof spotsQuery>;
 

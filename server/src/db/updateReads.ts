@@ -9,17 +9,21 @@ import {
   viewerValues,
 } from './visibility';
 
-/** An update `u` as replies show it. It counts as hidden while its spot is. */
-function updateColumns(isSpotHidden: string): string {
+/**
+ * An update `u` as replies show it. It counts as hidden while its spot is. Its turn tells of other
+ * people's updates, so it goes only to those who see the spot.
+ */
+function updateColumns(isSpotHidden: string, seesSpot: string): string {
   return `u.id, u.spot_id,
     (SELECT json_build_object('id', id, 'username', username) FROM profiles WHERE id = u.author_id)
       AS author,
     u.kind, u.status_reported, u.text, u.photo_key, u.points_awarded,
-    u.hidden OR ${isSpotHidden} AS hidden, u.observed_at, u.created_at, u.edited_at, u.turn`;
+    u.hidden OR ${isSpotHidden} AS hidden, u.observed_at, u.created_at, u.edited_at,
+    CASE WHEN ${seesSpot} THEN u.turn END AS turn`;
 }
 
 function activityColumns(seesSpot: string): string {
-  return `${updateColumns('s.hidden')},
+  return `${updateColumns('s.hidden', seesSpot)},
     CASE WHEN ${seesSpot} THEN s.description END AS spot_description,
     CASE WHEN ${seesSpot} THEN s.description_by END AS spot_description_by`;
 }
@@ -39,7 +43,7 @@ export async function viewUpdate(
 ): Promise<Update | undefined> {
   const [update] = await rowsOf<Update>(
     db,
-    `SELECT ${updateColumns('s.hidden')} FROM updates u ${UPDATE_JOINS}
+    `SELECT ${updateColumns('s.hidden', spotVisibleTo('$1', '$2'))} FROM updates u ${UPDATE_JOINS}
      WHERE u.id = $3 AND ${updateVisibleTo('$1', '$2')}`,
     [...viewerValues(viewer), id],
   );
@@ -62,7 +66,7 @@ export function listHistory(
   const { values, bind } = parameters(...viewerValues(viewer), spot.id, spot.hidden);
   return rowsOf(
     db,
-    `SELECT ${updateColumns('$4')}, u.arrival FROM updates u
+    `SELECT ${updateColumns('$4', 'true')}, u.arrival FROM updates u
      WHERE u.spot_id = $3 AND ${entryVisibleTo('$1', '$2')}
        ${photosOnly ? 'AND u.photo_key IS NOT NULL' : ''}
        ${after ? `AND (u.observed_at, u.arrival) < (${after.map(bind)})` : ''}

@@ -62,8 +62,9 @@ export async function saveText(tx: Queryable, id: string, text: string, editedAt
   ]);
 }
 
+/** A hidden update makes no turn. The next fold gives a restored one its turn back. */
 export async function saveHidden(tx: Queryable, id: string, hidden: boolean) {
-  await rowsOf(tx, 'UPDATE updates SET hidden = $2 WHERE id = $1', [id, hidden]);
+  await rowsOf(tx, 'UPDATE updates SET hidden = $2, turn = NULL WHERE id = $1', [id, hidden]);
 }
 
 /** From now on nothing can be posted under this id. */
