@@ -1,0 +1,42 @@
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmProvider } from './components/common/ConfirmProvider';
+import { ToastProvider } from './components/common/ToastProvider';
+import { FlagSheetProvider } from './components/moderation/FlagSheetProvider';
+import { DeviceContext } from './device/context';
+import type { DeviceServices } from './device/services';
+import { useAppTheme } from './hooks/useAppTheme';
+import { RootStack } from './navigation/RootStack';
+import { StoreProvider } from './store/StoreProvider';
+import { ThemeContext } from './styles/theme';
+
+export function App({ services }: { services: DeviceServices }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <DeviceContext value={services}>
+          <StoreProvider services={services}>
+            <ThemedApp />
+          </StoreProvider>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function ThemedApp() {
+  const theme = useAppTheme();
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <ToastProvider>
+        <ConfirmProvider>
+          <FlagSheetProvider>
+            <RootStack />
+          </FlagSheetProvider>
+        </ConfirmProvider>
+      </ToastProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,43 @@
+import { type CodeRequest, SIGN_IN_CODE } from '@tidyround/core';
+import { StyleSheet } from 'react-native';
+import { useCodeForm } from '../../hooks/useCodeForm';
+import { Button } from '../common/Button';
+import { FormField } from '../common/FormField';
+import { Screen } from '../common/Screen';
+import { Greeting } from './Greeting';
+
+export function CodeStep({ sentTo, onBack }: { sentTo: CodeRequest; onBack(): void }) {
+  const form = useCodeForm(sentTo);
+  return (
+    <Screen
+      onBack={onBack}
+      footer={<Button label="Sign in" busy={form.busy} onPress={form.submit} />}
+    >
+      <Greeting
+        title="Enter your code"
+        message={`We sent it to ${sentTo.email ?? sentTo.phone}. It works for ${SIGN_IN_CODE.lifeMinutes} minutes.`}
+      >
+        <FormField
+          control={form.control}
+          name="code"
+          label={`${SIGN_IN_CODE.digits}-digit code`}
+          error={form.failure?.message}
+          autoFocus
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          onChangeText={form.forget}
+          onSubmitEditing={form.submit}
+          style={styles.code}
+        />
+        <Button
+          variant="link"
+          label="Send a new code"
+          disabled={form.busy}
+          onPress={form.sendAgain}
+        />
+      </Greeting>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ code: { fontSize: 24, letterSpacing: 8, textAlign: 'center' } });

@@ -1,0 +1,86 @@
+import { regionById } from '@tidyround/core/regions';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Globe from 'lucide-react-native/icons/globe';
+import { Button } from '../components/common/Button';
+import { Card } from '../components/common/Card';
+import { LinkRow } from '../components/common/LinkRow';
+import { RadioList } from '../components/common/RadioList';
+import { Screen } from '../components/common/Screen';
+import { Segments } from '../components/common/Segments';
+import { LocationRefusedBanner } from '../components/regions/LocationRefusedBanner';
+import { useLocationMode } from '../hooks/useLocationMode';
+import { usePublicPages } from '../hooks/usePublicPages';
+import { useSettings } from '../hooks/useSettings';
+import { useSignOut } from '../hooks/useSignOut';
+import type { ScreenProps } from '../navigation/routes';
+
+const MODES = [
+  { value: 'device', label: 'Use map and location' },
+  { value: 'manual', label: 'Choose region manually' },
+] as const;
+
+const THEMES = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+const PAGES = [
+  { page: 'rules', label: 'Community rules' },
+  { page: 'privacy', label: 'Privacy notice' },
+  { page: 'delete-account', label: 'Your data and contact' },
+] as const;
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { settings, change } = useSettings();
+  const { mode, chooseDevice, chooseManual } = useLocationMode();
+  const openPage = usePublicPages();
+  const signOut = useSignOut();
+  const region = settings.region_id ? regionById(settings.region_id) : undefined;
+
+  return (
+    <Screen title="Settings">
+      <LocationRefusedBanner />
+      <Card title="Finding spots" divided>
+        <RadioList
+          label="Map and location"
+          options={MODES}
+          value={mode}
+          onChange={chosen => (chosen === 'device' ? chooseDevice() : chooseManual())}
+        />
+        <LinkRow
+          icon={Globe}
+          label="Region"
+          detail={region ? `${region.name}, ${region.country_name}` : 'None chosen'}
+          onPress={() => navigation.navigate('RegionPicker')}
+        />
+      </Card>
+      <Card title="Theme">
+        <Segments
+          label="Theme"
+          options={THEMES}
+          value={settings.theme}
+          onChange={theme => change({ theme })}
+        />
+      </Card>
+      <Card title="Safety and privacy" divided>
+        <LinkRow label="Blocked users" onPress={() => navigation.navigate('BlockedUsers')} />
+        {PAGES.map(({ page, label }) => (
+          <LinkRow
+            key={page}
+            role="link"
+            label={label}
+            endIcon={ExternalLink}
+            onPress={() => openPage(page)}
+          />
+        ))}
+      </Card>
+      <Button label="Sign out" variant="secondary" onPress={signOut} />
+      <Button
+        label="Delete account"
+        variant="dangerLink"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </Screen>
+  );
+}
