@@ -2,6 +2,7 @@ import { tokensReply, type Tokens } from '@tidyround/core';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { Transport } from '../device/network';
 import { failureOfReply, OFFLINE, SIGNED_OUT } from './failure';
+import { shared } from './turns';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 const HEALTH_TIMEOUT_MS = 8_000;
@@ -31,12 +32,6 @@ export interface Client {
   /** Resolves with the reply's body, and rejects with an `ApiFailure`. */
   request<Reply = unknown>(request: ApiRequest): Promise<Reply>;
   isServerUp(): Promise<boolean>;
-}
-
-/** Callers that overlap share one run of `work`. */
-function shared<Result>(work: () => Promise<Result>): () => Promise<Result> {
-  let running: Promise<Result> | null = null;
-  return () => (running ??= work().finally(() => (running = null)));
 }
 
 /** A hotspot's login page, or a reply that was cut short, arrives as text with a good status. */

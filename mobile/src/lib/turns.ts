@@ -9,3 +9,25 @@ export function takingTurns(): InTurn {
     return result;
   };
 }
+
+/** Callers that overlap share one run of `work`. */
+export function shared<Result>(work: () => Promise<Result>): () => Promise<Result> {
+  let running: Promise<Result> | null = null;
+  return () => (running ??= work().finally(() => (running = null)));
+}
+
+/** A call during a run of `work` leads to one more run after it. `work` must not reject. */
+export function oneAtATime(work: () => Promise<unknown>): () => Promise<void> {
+  let running = false;
+  let wanted = false;
+  return async () => {
+    wanted = true;
+    if (running) return;
+    running = true;
+    while (wanted) {
+      wanted = false;
+      await work();
+    }
+    running = false;
+  };
+}

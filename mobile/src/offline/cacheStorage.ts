@@ -2,8 +2,9 @@ import { mapSpotSchema, scoredUpdateSchema, spotDetailReply, spotSchema } from '
 import { z } from 'zod';
 import type { KeyValueStorage } from '../device/storage';
 import { readRecords, recordFormat, storageUnder } from '../lib/records';
+import { oneAtATime } from '../lib/turns';
 import { withAccountStorage } from '../store/account';
-import { oneAtATime, type Job } from '../store/jobs';
+import type { Job } from '../store/jobs';
 import { EMPTY_CACHE, type Cache } from './cacheTables';
 
 const cacheIn = (account: KeyValueStorage) => storageUnder(account, 'cache');

@@ -1,8 +1,9 @@
 import { HOUR_MS } from '@tidyround/core';
 import { api, CONTRIBUTION_TAGS } from '../lib/api';
 import { OFFLINE, SIGNED_OUT, toFailure, type ApiFailure } from '../lib/failure';
+import { oneAtATime } from '../lib/turns';
 import { selectReachable } from '../store/connection';
-import { oneAtATime, type Job } from '../store/jobs';
+import type { Job } from '../store/jobs';
 import { matchesFound } from './cache';
 import { advance, PHOTO_MISSING } from './delivery';
 import type { OutboxItem } from './item';

@@ -41,6 +41,7 @@ function ReportForm({ item }: { item: OutboxItem }) {
           name="point"
           label="Coordinates"
           hint="Latitude, then longitude."
+          keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
           autoCorrect={false}
         />

@@ -53,19 +53,3 @@ export function startJobs(jobs: readonly Job[], store: AppStore, signal: AbortSi
   };
   jobs.forEach(job => job(tools));
 }
-
-/** A call during a run of `work` leads to one more run after it. `work` must not reject. */
-export function oneAtATime(work: () => Promise<unknown>): () => Promise<void> {
-  let running = false;
-  let wanted = false;
-  return async () => {
-    wanted = true;
-    if (running) return;
-    running = true;
-    while (wanted) {
-      wanted = false;
-      await work();
-    }
-    running = false;
-  };
-}

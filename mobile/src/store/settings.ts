@@ -3,9 +3,10 @@ import { idSchema, locationModeSchema, regionIdSchema } from '@tidyround/core';
 import { z } from 'zod';
 import { api } from '../lib/api';
 import { recordFormat } from '../lib/records';
+import { oneAtATime } from '../lib/turns';
 import { accountClosed, accountOpened } from './account';
 import { selectReachable } from './connection';
-import { oneAtATime, type Job } from './jobs';
+import type { Job } from './jobs';
 import type { Thunk } from './types';
 
 const settingsSchema = z.object({

@@ -3,6 +3,8 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+// With a cold cache, a file's first test also compiles the screens and React Native.
+jest.setTimeout(180_000);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBlocks } from '../../hooks/useBlocks';
 import { useNow } from '../../hooks/useNow';
 import { useOutboxActions } from '../../hooks/useOutboxActions';
@@ -14,8 +14,10 @@ import { Tappable } from '../common/Tappable';
 import { Photo } from '../photos/Photo';
 import { PendingBadge } from './PendingBadge';
 
+const MENDED_BY_EDITING = ['outside_regions', 'invalid_request', 'photo_missing'];
+
 function whyUnsent({ item, isHeld }: OutboxRow): string | undefined {
-  if (item.state === 'choice') return 'Someone has reported a spot here. Is it the same place?';
+  if (item.state === 'choice') return 'There is a spot here already. Is it the same place?';
   if (item.delivery === 'posted') {
     return `The report is posted, but your edit is not. ${item.reason?.message ?? ''}`;
   }
@@ -52,47 +54,48 @@ function Summary({ item, spot }: OutboxRow) {
   );
 }
 
-export function OutboxCard({ row }: { row: OutboxRow }) {
-  const { id, state, queued_at } = row.item;
+/** The button on the right is the item's likeliest way out. */
+function Actions({ item: { id, state, reason }, isHeld }: OutboxRow) {
   const navigation = useNavigation();
+  const actions = useOutboxActions();
+  const params = { itemId: id };
+  const edit = { label: 'Edit', onPress: () => navigation.navigate('OutboxEdit', params) };
+  const choose = { label: 'Choose', onPress: () => navigation.navigate('DuplicateChoice', params) };
+  const retry = { label: 'Retry', onPress: () => actions.retry(id) };
+  const needsEdit = reason !== null && MENDED_BY_EDITING.includes(reason.code);
+  const [other, main] = needsEdit ? [retry, edit] : [edit, state === 'choice' ? choose : retry];
+  return (
+    <Row spread wrap>
+      <Row gap="none" style={styles.links}>
+        <Button compact variant="link" {...other} />
+        <Button compact variant="dangerLink" label="Discard" onPress={() => actions.discard(id)} />
+      </Row>
+      {state !== 'waiting' && <Button compact {...main} />}
+      {state === 'waiting' && !isHeld && <Button compact variant="secondary" {...main} />}
+    </Row>
+  );
+}
+
+export function OutboxCard({ row }: { row: OutboxRow }) {
+  const { state, queued_at } = row.item;
   const now = useNow();
-  const { retry, discard } = useOutboxActions();
   const why = whyUnsent(row);
   return (
-    <Card>
-      <Row spread wrap>
-        <PendingBadge state={state} />
-        <AppText variant="secondary">{formatAgo(queued_at, now)}</AppText>
-      </Row>
-      <Summary {...row} />
-      {why ? (
-        <AppText variant="secondary" tone={state === 'waiting' ? undefined : 'waiting'}>
-          {why}
-        </AppText>
-      ) : null}
-      <Row spread wrap>
-        <Row gap="none" style={styles.links}>
-          <Button
-            compact
-            variant="link"
-            label="Edit"
-            onPress={() => navigation.navigate('OutboxEdit', { itemId: id })}
-          />
-          <Button compact variant="dangerLink" label="Discard" onPress={() => discard(id)} />
+    <View role="article">
+      <Card>
+        <Row spread wrap>
+          <PendingBadge state={state} />
+          <AppText variant="secondary">{formatAgo(queued_at, now)}</AppText>
         </Row>
-        {state === 'draft' && <Button compact label="Retry" onPress={() => retry(id)} />}
-        {state === 'waiting' && !row.isHeld && (
-          <Button compact variant="secondary" label="Retry" onPress={() => retry(id)} />
-        )}
-        {state === 'choice' && (
-          <Button
-            compact
-            label="Choose"
-            onPress={() => navigation.navigate('DuplicateChoice', { itemId: id })}
-          />
-        )}
-      </Row>
-    </Card>
+        <Summary {...row} />
+        {why ? (
+          <AppText variant="secondary" tone={state === 'waiting' ? undefined : 'waiting'}>
+            {why}
+          </AppText>
+        ) : null}
+        <Actions {...row} />
+      </Card>
+    </View>
   );
 }
 
