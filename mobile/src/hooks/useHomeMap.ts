@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { boundsContain, type Point } from '@tidyround/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { shouldFollow, streetInView, walkingView, WORLD } from '../places/framing';
-import { NO_POSITION } from '../places/spotWords';
 import { useChosenRegion } from './useChosenRegion';
 import { useOnline } from './useOnline';
 import { usePosition } from './usePosition';
@@ -16,12 +15,13 @@ export function useHomeMap() {
   const region = useChosenRegion();
   const { change } = useSettings();
   const regionAt = useRegionLookup();
-  const { position, locating, locate } = usePosition({ onFocus: true });
+  const { position, locating, failed, locate } = usePosition({ onFocus: true });
   const map = useSpotMap(region?.bounds ?? WORLD);
   const preview = useSpotPreview(map);
   const canMove = useIsFocused() && map.isReady;
   const online = useOnline();
-  const [problem, setProblem] = useState<string>();
+  // A fix that fails unasked is no news.
+  const [askedInVain, setAskedInVain] = useState(false);
 
   const followed = useRef<Point>(undefined);
   const follow = useEffectEvent((fix: Point) => {
@@ -59,9 +59,9 @@ export function useHomeMap() {
   }, [region, position, online]);
 
   async function goNearMe() {
-    setProblem(undefined);
     const fix = await locate();
-    if (!fix) return setProblem(NO_POSITION);
+    setAskedInVain(!fix);
+    if (!fix) return;
     followed.current = fix;
     map.show(walkingView(fix));
     await adoptRegionAt(fix);
@@ -81,7 +81,12 @@ export function useHomeMap() {
     listScope:
       position && boundsContain(map.view, position) ? ('nearby' as const) : ('region' as const),
     lookingAt: streetInView(map.view),
-    nearMe: { go: goNearMe, locating, problem, dismiss: () => setProblem(undefined) },
+    nearMe: {
+      go: goNearMe,
+      locating,
+      failed: askedInVain && failed,
+      dismiss: () => setAskedInVain(false),
+    },
     preview,
   };
 }

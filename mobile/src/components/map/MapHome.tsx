@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/context';
 import { useHomeMap } from '../../hooks/useHomeMap';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { NO_POSITION } from '../../places/spotWords';
 import { space, TARGET } from '../../styles/metrics';
 import { Banner } from '../common/Banner';
 import { Column, Row } from '../common/Layout';
@@ -32,8 +33,8 @@ export function MapHome() {
           <RegionChip />
         </Row>
         <HomeNotices />
-        {nearMe.problem ? (
-          <Banner kind="warning" message={nearMe.problem} onDismiss={nearMe.dismiss} />
+        {nearMe.failed ? (
+          <Banner kind="warning" message={NO_POSITION} onDismiss={nearMe.dismiss} />
         ) : null}
         <MapStatus query={home.query} />
       </Column>
