@@ -10,6 +10,8 @@ import { TitleBar, type TitleBarProps } from './TitleBar';
 
 export interface ScreenFrameProps extends TitleBarProps {
   children: ReactNode;
+  /** Stays under the title while the rest scrolls. */
+  pinned?: ReactNode;
   /** The main action: fixed at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** Drawn over the whole screen, as a `<Sheet>` is. */
@@ -26,6 +28,7 @@ export function Screen({
   onBack,
   actions,
   children,
+  pinned,
   footer,
   overlay,
   scroll = true,
@@ -65,6 +68,7 @@ export function Screen({
             actions={actions}
             onBack={onBack ?? (isPushed ? navigation.goBack : undefined)}
           />
+          {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
           {scroll ? (
             <ScrollView
               ref={scrollRef}
@@ -90,6 +94,7 @@ const useStyles = themedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.m, padding: space.m, paddingTop: space.xs },
+  pinned: { paddingHorizontal: space.m, paddingBottom: space.s },
   footer: {
     gap: space.s,
     paddingHorizontal: space.m,

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Guild, MyGuild } from '@tidyround/core';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState } from 'react';
+import { Button } from '../components/common/Button';
+import { IconButton } from '../components/common/IconButton';
+import { QueryState } from '../components/common/QueryState';
+import { Screen } from '../components/common/Screen';
+import { Segments } from '../components/common/Segments';
+import { StaleBanner } from '../components/common/StaleBanner';
+import { GuildActivity } from '../components/guild/GuildActivity';
+import { GuildIntro } from '../components/guild/GuildIntro';
+import { GuildOverview } from '../components/guild/GuildOverview';
+import { MemberSheet } from '../components/guild/MemberSheet';
+import type { Loadable } from '../hooks/loadable';
+import { useGuildMonth, useMyGuild } from '../hooks/useGuild';
+
+const PARTS = [
+  { label: 'Overview', value: 'overview' },
+  { label: 'Activity', value: 'activity' },
+];
+
+function InGuild({ guild, mine }: { guild: Guild; mine: Loadable<MyGuild> }) {
+  const navigation = useNavigation();
+  const month = useGuildMonth(guild.id);
+  const [part, setPart] = useState('overview');
+  const [openId, setOpenId] = useState<string>();
+  const member = guild.members.find(({ id }) => id === openId);
+  return (
+    <Screen
+      title={guild.name}
+      actions={
+        guild.invite_code !== null && (
+          <IconButton
+            label="Guild settings"
+            icon={Settings}
+            onPress={() => navigation.navigate('GuildSettings')}
+          />
+        )
+      }
+      pinned={<Segments label="Show" options={PARTS} value={part} onChange={setPart} />}
+      scroll={part === 'overview'}
+      onRefresh={() => Promise.all([mine.refetch(), month.refetch()])}
+      overlay={
+        member && <MemberSheet guild={guild} member={member} onClose={() => setOpenId(undefined)} />
+      }
+    >
+      {part === 'overview' ? (
+        <>
+          <StaleBanner query={mine} />
+          <GuildOverview guild={guild} month={month} onOpenMember={({ id }) => setOpenId(id)} />
+        </>
+      ) : (
+        <GuildActivity guildId={guild.id} />
+      )}
+    </Screen>
+  );
+}
+
+export function GuildScreen() {
+  const navigation = useNavigation();
+  const mine = useMyGuild();
+  const guild = mine.data?.guild;
+  if (guild) return <InGuild key={guild.id} guild={guild} mine={mine} />;
+  return (
+    <Screen
+      title="Guild"
+      onRefresh={mine.refetch}
+      footer={
+        mine.data && (
+          <>
+            <Button label="Join with a code" onPress={() => navigation.navigate('JoinGuild')} />
+            <Button
+              variant="secondary"
+              label="Create a guild"
+              onPress={() => navigation.navigate('CreateGuild')}
+            />
+          </>
+        )
+      }
+    >
+      <QueryState query={mine}>
+        {({ removed_from }) => <GuildIntro removedFrom={removed_from} />}
+      </QueryState>
+    </Screen>
+  );
+}
