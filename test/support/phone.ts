@@ -83,6 +83,19 @@ export class Phone {
     return this.button(name).click();
   }
 
+  openTab(name: string) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  /** All stored values and the names of all kept files, as one text. */
+  everythingStored() {
+    return this.page.evaluate(async () => {
+      const folders = await Promise.all((await caches.keys()).map(name => caches.open(name)));
+      const files = (await Promise.all(folders.map(folder => folder.keys()))).flat();
+      return JSON.stringify([localStorage, files.map(file => file.url)]);
+    });
+  }
+
   airplaneMode(on: boolean) {
     return this.change({ airplaneMode: on });
   }

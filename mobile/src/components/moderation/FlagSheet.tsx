@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useBlockCommand, useBlocks } from '../../hooks/useBlocks';
 import { useFlagForm } from '../../hooks/useFlagForm';
 import type { FlagSubject } from '../../hooks/useFlagSheet';
+import { REASON_WORDS } from '../../text/moderation';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -11,7 +12,6 @@ import { FieldError } from '../common/FieldError';
 import { FormField } from '../common/FormField';
 import { RadioList } from '../common/RadioList';
 import { Sheet } from '../common/Sheet';
-import { REASON_WORDS } from './wording';
 
 const REASONS = flagReasonSchema.options.map(value => ({ value, label: REASON_WORDS[value] }));
 
@@ -33,17 +33,32 @@ export function FlagSheet({ subject, open, onClose }: FlagSheetProps) {
   return (
     <Sheet title={`Flag this ${subject.target_type}`} onClose={onClose}>
       <AppText variant="secondary">Only moderators see who sent a flag.</AppText>
-      <RadioList label="Reason" options={REASONS} value={reason.value} onChange={reason.onChange} />
-      <FieldError message={fieldState.error?.message} />
-      {reason.value === 'other' && (
-        <FormField
-          control={control}
-          name="note"
-          label="What is wrong?"
-          limit={NOTE_LENGTH.max}
-          multiline
+      {reason.value === 'other' ? (
+        // The reasons make way, so that the field and Send fit above the keyboard.
+        <>
+          <FormField
+            control={control}
+            name="note"
+            label="What is wrong?"
+            limit={NOTE_LENGTH.max}
+            multiline
+          />
+          <Button
+            label="Choose another reason"
+            variant="link"
+            compact
+            onPress={() => reason.onChange(null)}
+          />
+        </>
+      ) : (
+        <RadioList
+          label="Reason"
+          options={REASONS}
+          value={reason.value}
+          onChange={reason.onChange}
         />
       )}
+      <FieldError message={fieldState.error?.message} />
       {failure && <Banner kind="error" message={failure.message} />}
       <Button label="Send flag" busy={sending} onPress={submit} />
       {author && (
