@@ -27,3 +27,8 @@ body,
     outline: none;
   }
 }
+
+/* On a phone, text in a row shrinks below its longest word. A browser must be told to let it. */
+:where([dir='auto']) {
+  min-width: 0;
+}

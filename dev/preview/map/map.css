@@ -33,7 +33,7 @@
     stroke-width: 1;
   }
   .grid .leaflet-tile {
-    box-shadow: inset 1px 1px light-dark(#0000000a, #ffffff0a);
+    box-shadow: inset 1px 1px light-dark(#00000012, #ffffff10);
   }
 
   .leaflet-bottom {
