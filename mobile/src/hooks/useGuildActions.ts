@@ -1,10 +1,15 @@
-import { type Guild, heirOf, invitationText, type Person } from '@tidyround/core';
+import { type Guild, heirOf, invitationText, type MyGuild, type Person } from '@tidyround/core';
+import { useState } from 'react';
 import { useDevice } from '../device/context';
 import { guildsApi } from '../lib/guilds';
 import { toFailure } from './loadable';
 import { useAccount } from './useAccount';
 import { type Question, useConfirm } from './useConfirm';
 import { useToast } from './useToast';
+
+interface Call<Reply> {
+  unwrap(): Promise<Reply>;
+}
 
 function whatLeavingDoes(guild: Guild, isOwner: boolean): string {
   const heir = heirOf(guild.members, guild.owner_id);
@@ -28,25 +33,44 @@ export function useGuildActions(guild: Guild) {
   const myId = useAccount().profile?.id ?? '';
   const isOwner = guild.owner_id === myId;
 
-  const [regenerateCode, regenerating] = guildsApi.useRegenerateCodeMutation();
-  const [removeMember, removing] = guildsApi.useRemoveMemberMutation();
-  const [handOverGuild, handingOver] = guildsApi.useHandOverGuildMutation();
-  const [leaveGuild, leaving] = guildsApi.useLeaveGuildMutation();
+  const [regenerateCode] = guildsApi.useRegenerateCodeMutation();
+  const [removeMember] = guildsApi.useRemoveMemberMutation();
+  const [handOverGuild] = guildsApi.useHandOverGuildMutation();
+  const [leaveGuild] = guildsApi.useLeaveGuildMutation();
+  const [readGuild] = guildsApi.useLazyMyGuildQuery();
+
+  const [isBusy, setBusy] = useState(false);
+  function replyTo<Reply>(call: Call<Reply>): Promise<Reply> {
+    setBusy(true);
+    return call.unwrap().finally(() => setBusy(false));
+  }
 
   async function ifAgreed(
     { done, ...question }: Question & { done: string },
-    send: () => { unwrap(): Promise<unknown> },
+    send: () => Call<unknown>,
   ) {
     if (!(await confirm(question))) return;
-    await send()
-      .unwrap()
-      .then(() => toast(done), showFailure);
+    await replyTo(send()).then(() => toast(done), showFailure);
+  }
+
+  async function offerLeaving({ guild: present }: MyGuild) {
+    if (!present) return;
+    await ifAgreed(
+      {
+        title: `Leave ${present.name}?`,
+        message: whatLeavingDoes(present, present.owner_id === myId),
+        confirmLabel: 'Leave',
+        destructive: true,
+        done: `You left ${present.name}`,
+      },
+      () => leaveGuild(myId),
+    );
   }
 
   return {
     myId,
     isOwner,
-    isBusy: [regenerating, removing, handingOver, leaving].some(change => change.isLoading),
+    isBusy,
     invite: (code: string) => sharing.share(invitationText(guild.name, code)).catch(showFailure),
     regenerate: () =>
       ifAgreed(
@@ -81,17 +105,8 @@ export function useGuildActions(guild: Guild) {
         },
         () => handOverGuild(id),
       ),
-    leave: () =>
-      ifAgreed(
-        {
-          title: `Leave ${guild.name}?`,
-          message: whatLeavingDoes(guild, isOwner),
-          confirmLabel: 'Leave',
-          destructive: true,
-          done: `You left ${guild.name}`,
-        },
-        () => leaveGuild(myId),
-      ),
+    // Read afresh: who inherits depends on who has joined or left since the screen was drawn.
+    leave: () => replyTo(readGuild()).then(offerLeaving, showFailure),
   };
 }
 

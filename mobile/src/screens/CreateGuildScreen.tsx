@@ -1,13 +1,20 @@
 import { GUILD_SEATS } from '@tidyround/core';
 import Crown from 'lucide-react-native/icons/crown';
+import { useEffect } from 'react';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
 import { GuildNameField } from '../components/guild/GuildNameField';
+import { useMyGuild } from '../hooks/useGuild';
 import { useGuildNameForm } from '../hooks/useGuildNameForm';
 
 export function CreateGuildScreen() {
   const form = useGuildNameForm();
+  const hasGuild = !!useMyGuild().data?.guild;
+  // The guild may have been made although the reply was lost.
+  useEffect(() => {
+    if (hasGuild) form.close();
+  });
   return (
     <Screen
       title="Create a guild"

@@ -32,7 +32,7 @@ function OwnerSettings({ guild }: { guild: Guild }) {
         />
       }
     >
-      <GuildNameField form={form} hint="Finished months keep the name they ended with." />
+      <GuildNameField form={form} hint="Finished months keep the old name." />
       <Column>
         <AppText variant="heading">Hand over the guild</AppText>
         <AppText variant="secondary">

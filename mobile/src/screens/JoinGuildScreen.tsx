@@ -13,8 +13,8 @@ function Obstacle({ presentGuild, otherProblem, isFull }: ReturnType<typeof useJ
     return (
       <Banner
         kind="warning"
-        title="You are already in a guild"
-        message={`To join another, leave ${presentGuild.name} first.`}
+        title={`You are already in ${presentGuild.name}`}
+        message="To join another guild, leave this one first."
       />
     );
   }

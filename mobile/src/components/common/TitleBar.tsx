@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 
+/** A longer title, such as a guild's name, would not fit a small phone at full size. */
+const LONGEST_LARGE_TITLE = 16;
+
 export interface TitleBarProps {
   title?: string;
   onBack?(): void;
@@ -15,12 +18,13 @@ export interface TitleBarProps {
 
 export function TitleBar({ title, onBack, actions }: TitleBarProps) {
   if (!title && !onBack) return null;
+  const isSmall = !!onBack || (title ?? '').length > LONGEST_LARGE_TITLE;
   return (
     <Row gap="none" style={styles.bar}>
       {onBack && <IconButton label="Back" icon={ChevronLeft} size={28} onPress={onBack} />}
       <Column grow style={!onBack && styles.alone}>
         {title ? (
-          <AppText variant="title" numberOfLines={2} style={onBack && styles.besideBack}>
+          <AppText variant="title" numberOfLines={2} style={isSmall && styles.small}>
             {title}
           </AppText>
         ) : null}
@@ -33,5 +37,5 @@ export function TitleBar({ title, onBack, actions }: TitleBarProps) {
 const styles = StyleSheet.create({
   bar: { minHeight: LARGE_TARGET, paddingHorizontal: space.xs },
   alone: { paddingLeft: 12, paddingVertical: 12 },
-  besideBack: { fontSize: 20, lineHeight: 26 },
+  small: { fontSize: 20, lineHeight: 26 },
 });
