@@ -1,5 +1,6 @@
 import { idSchema, reportedStatusSchema, timeSchema, updateText } from '@tidyround/core';
 import { z } from 'zod';
+import type { NewSpotDraft } from '../places/draft';
 
 /** What must hold before an update may be sent. */
 export const updateFormSchema = z.object({
@@ -26,4 +27,9 @@ export const updateDraftSchema = z.object({
     photo: z.string().nullable(),
   }),
 });
-export type UpdateDraft = z.infer<typeof updateDraftSchema>;
+
+/** Where the form starts when a new spot turns out to be the one at `spotId`. */
+export function carriedOver({ id, text, photo }: NewSpotDraft, spotId: string) {
+  const form: UpdateForm = { status_reported: 'has_trash', text, photo };
+  return { id, origin: JSON.stringify([spotId, id, text, photo]), form };
+}

@@ -6,10 +6,15 @@ import type { RunRow } from './timeline';
 
 const LATE_FROM_S = 15 * 60;
 
+/** Whether the entry began one of the spot's littered or clear periods. */
+export function isMilestone({ kind, turn }: Update): boolean {
+  return kind === 'initial' || turn !== null;
+}
+
 /** What an entry did to the spot: "Cleared after 6 days", "Litter is back", "No change". */
 export function headlineOf({ kind, turn, status_reported }: Update): string {
   const { word } = statusLook[status_reported];
-  if (kind === 'initial') return `${word} · first report`;
+  if (kind === 'initial') return 'Trash first reported';
   if (turn?.to === 'has_trash') return 'Litter is back';
   return turn && turn.after_s !== null && turn.after_s >= 60
     ? `${word} after ${formatDuration(turn.after_s)}`

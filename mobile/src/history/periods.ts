@@ -1,4 +1,5 @@
 import { DAY_MS, UNKNOWN_AFTER_DAYS, type DisplayStatus, type SpotSummary } from '@tidyround/core';
+import { formatDuration } from '../text/dates';
 
 export interface Stretch {
   status: DisplayStatus;
@@ -37,11 +38,18 @@ export function stretchesOf(
   }));
 }
 
-/** The time spent in each status that occurs, for the strip's legend. */
-export function totalsOf(stretches: readonly Stretch[]): Omit<Stretch, 'share'>[] {
-  return (['has_trash', 'cleared', 'unknown'] as const).flatMap(status => {
+const LEGEND = [
+  { status: 'has_trash', lasting: 'Littered', begun: 'Just reported' },
+  { status: 'cleared', lasting: 'Clear', begun: 'Just cleared' },
+  { status: 'unknown', lasting: 'Unknown', begun: 'Unknown' },
+] as const;
+
+/** The time spent in each status that occurs: "Littered 11 days", "Clear 18 days". */
+export function legendOf(stretches: readonly Stretch[]) {
+  return LEGEND.flatMap(({ status, lasting, begun }) => {
     const own = stretches.filter(stretch => stretch.status === status);
+    if (own.length === 0) return [];
     const seconds = own.reduce((sum, stretch) => sum + stretch.seconds, 0);
-    return own.length > 0 ? [{ status, seconds }] : [];
+    return { status, words: seconds < 60 ? begun : `${lasting} ${formatDuration(seconds)}` };
   });
 }

@@ -31,7 +31,7 @@ export function useAddUpdateForm(
 
   function startOver() {
     reset(BLANK_FORM);
-    draft.clear();
+    draft.save(BLANK_FORM);
     setResumedFrom(null);
   }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDevice } from '../device/context';
-import { BLANK_FORM, updateDraftSchema, type UpdateForm } from '../history/draft';
+import { BLANK_FORM, carriedOver, updateDraftSchema, type UpdateForm } from '../history/draft';
 import { isWorthKeeping } from '../places/draft';
 import { useNewSpotDraft } from './useNewSpotDraft';
 import { useOutbox } from './useOutbox';
@@ -19,19 +19,22 @@ export function useUpdateDraft(spotId: string, fromNewSpot: boolean) {
     updateDraftSchema,
   );
 
-  const [start] = useState(() => {
-    const { id, text, photo } = newSpot.draft;
-    const origin = fromNewSpot ? JSON.stringify([spotId, id, text, photo]) : spotId;
-    if (stored?.origin === origin && !wasQueued(stored.id)) return stored;
-    const carried: UpdateForm = { status_reported: 'has_trash', text, photo };
-    const fresh = fromNewSpot ? { id, form: carried } : { id: newId(), form: BLANK_FORM };
-    return { ...fresh, origin, saved_at: null };
+  const [{ fresh, resumed }] = useState(() => {
+    const start = fromNewSpot
+      ? carriedOver(newSpot.draft, spotId)
+      : { id: newId(), origin: spotId, form: BLANK_FORM };
+    const isResumable = stored?.origin === start.origin && !wasQueued(stored.id);
+    return { fresh: start, resumed: isResumable ? stored : undefined };
   });
+  // A resumed draft keeps its id only until it changes. Had it gone out long ago, the server would
+  // take the new words for a repeat and drop them.
+  const [id, setId] = useState((resumed ?? fresh).id);
 
   /** A status alone is not kept: on the next visit it would be a guess. */
   function save(form: UpdateForm) {
     const saved_at = clock.now().toISOString();
-    void store(isWorthKeeping(form) ? { ...start, form, saved_at } : undefined);
+    setId(fresh.id);
+    void store(isWorthKeeping(form) ? { ...fresh, form, saved_at } : undefined);
   }
 
   function clear() {
@@ -39,5 +42,5 @@ export function useUpdateDraft(spotId: string, fromNewSpot: boolean) {
     if (fromNewSpot) void newSpot.clear();
   }
 
-  return { id: start.id, form: start.form, resumedFrom: start.saved_at, save, clear };
+  return { id, form: (resumed ?? fresh).form, resumedFrom: resumed?.saved_at, save, clear };
 }

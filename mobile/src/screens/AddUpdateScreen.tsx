@@ -1,5 +1,7 @@
 import { NOTE_LENGTH } from '@tidyround/core';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { FormField } from '../components/common/FormField';
@@ -31,10 +33,15 @@ export function AddUpdateScreen(props: ScreenProps<'AddUpdate'>) {
   const isSuspended = useIsSuspended();
   // On a small phone the keyboard leaves room for the note or the status buttons, not both.
   const isTyping = useKeyboardShown();
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (isTyping) scroller.current?.scrollToEnd();
+  }, [isTyping]);
 
   return (
     <Screen
       title="Add update"
+      scrollRef={scroller}
       overlay={<PhotoCheckSheet check={photoCheck} />}
       footer={
         <>
@@ -62,11 +69,11 @@ export function AddUpdateScreen(props: ScreenProps<'AddUpdate'>) {
         <Banner
           icon={PencilLine}
           message={`Draft saved ${formatAgo(form.resumedFrom, now)}`}
-          action={{ label: 'Start over', onPress: form.startOver }}
+          action={{ label: 'Discard', spokenLabel: 'Discard draft', onPress: form.startOver }}
         />
       ) : null}
       {!isSuspended && <AwardLine spotId={spotId} hasPhoto={form.photo.value !== null} />}
-      {history && <LastVisit history={history} />}
+      {history && <LastVisit spot={history.spot} />}
       <PhotoField value={form.photo.value} check={photoCheck} />
       <FormField
         control={form.control}

@@ -1,12 +1,11 @@
 import { View } from 'react-native';
-import { footnotesOf, headlineOf } from '../../history/entryWords';
+import { footnotesOf, headlineOf, isMilestone } from '../../history/entryWords';
 import type { EntryRow } from '../../history/timeline';
 import { useBlocks } from '../../hooks/useBlocks';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../styles/metrics';
 import { statusLook } from '../../styles/statusLook';
 import { themedStyles } from '../../styles/theme';
-import { countOf } from '../../text/counts';
 import { formatAgo } from '../../text/dates';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -16,7 +15,7 @@ import { AuthorName } from './AuthorName';
 import { EntryPhotos } from './EntryPhotos';
 import { FlagUpdateButton } from './FlagUpdateButton';
 import { NewMark } from './NewMark';
-import { OwnUpdateButtons } from './OwnUpdateButtons';
+import { OwnEntryFooter } from './OwnEntryFooter';
 import { PendingNote } from './PendingNote';
 
 export function EntryCard({ row: { update, isOwn, isNew } }: { row: EntryRow }) {
@@ -39,7 +38,7 @@ export function EntryCard({ row: { update, isOwn, isNew } }: { row: EntryRow }) 
         <Row>
           <Row grow wrap>
             <AppText
-              variant={update.turn ? 'button' : 'label'}
+              variant={isMilestone(update) ? 'button' : 'secondary'}
               tone={statusLook[update.status_reported].tone}
             >
               {headlineOf(update)}
@@ -49,6 +48,7 @@ export function EntryCard({ row: { update, isOwn, isNew } }: { row: EntryRow }) 
           <FlagUpdateButton label="Flag update" update={update} style={styles.flag} />
         </Row>
         {update.hidden && <StatusBadge status="hidden" word="Hidden from others" />}
+        {pending && <PendingNote itemId={update.id} />}
 
         {isFoldedAway ? (
           <AppText variant="secondary">
@@ -65,16 +65,8 @@ export function EntryCard({ row: { update, isOwn, isNew } }: { row: EntryRow }) 
           </>
         )}
 
-        {footnotes ? <AppText variant="secondary">{footnotes}</AppText> : null}
-        {pending && <PendingNote itemId={update.id} />}
-        {isOwn && (
-          <Row spread wrap gap="none" style={styles.own}>
-            <AppText variant="secondary">
-              {pending || update.hidden ? '' : countOf(update.points_awarded, 'point')}
-            </AppText>
-            <OwnUpdateButtons update={update} />
-          </Row>
-        )}
+        {footnotes ? <AppText variant="caption">{footnotes}</AppText> : null}
+        {isOwn && <OwnEntryFooter update={update} />}
       </Card>
     </View>
   );
@@ -92,5 +84,4 @@ const useStyles = themedStyles(colors => ({
   time: { flexShrink: 0 },
   flag: { margin: -12 },
   photos: { marginTop: space.xs },
-  own: { marginTop: -space.xs, marginBottom: -12, marginRight: -space.s },
 }));

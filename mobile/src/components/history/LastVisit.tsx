@@ -1,40 +1,45 @@
-import { displayStatus } from '@tidyround/core';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { displayStatus, type Spot } from '@tidyround/core';
+import { StyleSheet } from 'react-native';
 import { lastCheckOf } from '../../history/story';
 import { useNow } from '../../hooks/useNow';
 import { useSpotContent } from '../../hooks/useSpotContent';
-import type { SpotHistory } from '../../offline/shown';
-import { formatAgo } from '../../text/dates';
+import { space } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { StatusBadge } from '../common/StatusBadge';
 import { PhotoButton } from '../photos/PhotoButton';
 
 /** The spot as it was last seen, with its last photo so that the same view can be taken. */
-export function LastVisit({ history: { spot, summary } }: { history: SpotHistory }) {
+export function LastVisit({ spot }: { spot: Spot }) {
   const now = useNow();
-  const { height } = useWindowDimensions();
   const { description, photo } = useSpotContent(spot);
-  const tag = summary?.photo_at ? `Last photo, ${formatAgo(summary.photo_at, now)}` : 'Last photo';
   return (
     <Card style={styles.card}>
       {photo ? (
         <PhotoButton
           spotId={spot.id}
           photo={photo}
-          label={tag}
-          tag={tag}
-          style={{ height: height / 5 }}
+          label="Last photo"
+          tag="Last photo"
+          style={styles.photo}
         />
       ) : null}
-      {description ? <AppText numberOfLines={2}>{description}</AppText> : null}
-      <Row wrap>
+      <Column grow gap="xs" style={styles.words}>
         <StatusBadge status={displayStatus(spot, now)} />
-        <AppText variant="secondary">{lastCheckOf(spot, now)}</AppText>
-      </Row>
+        {description ? (
+          <AppText variant="secondary" tone="text" numberOfLines={2}>
+            {description}
+          </AppText>
+        ) : null}
+        <AppText variant="caption">{lastCheckOf(spot, now)}</AppText>
+      </Column>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 12 } });
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.s },
+  photo: { width: '44%', aspectRatio: 5 / 4 },
+  words: { padding: space.xs },
+});

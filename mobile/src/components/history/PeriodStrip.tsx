@@ -1,6 +1,6 @@
-import type { DisplayStatus, SpotSummary } from '@tidyround/core';
+import type { SpotSummary } from '@tidyround/core';
 import { View } from 'react-native';
-import { stretchesOf, totalsOf } from '../../history/periods';
+import { legendOf, stretchesOf } from '../../history/periods';
 import { useNow } from '../../hooks/useNow';
 import { statusLook } from '../../styles/statusLook';
 import { themedStyles } from '../../styles/theme';
@@ -8,12 +8,6 @@ import { formatDate, formatDuration } from '../../text/dates';
 import { AppText } from '../common/AppText';
 import { Glyph } from '../common/Glyph';
 import { Column, Row } from '../common/Layout';
-
-const PERIOD_WORDS: Record<DisplayStatus, string> = {
-  has_trash: 'Littered',
-  cleared: 'Clear',
-  unknown: 'Unchecked',
-};
 
 interface PeriodStripProps {
   periods: SpotSummary['periods'];
@@ -27,10 +21,7 @@ export function PeriodStrip({ periods, lastUpdateAt }: PeriodStripProps) {
   if (!periods[0]) return null;
   const start = formatDate(periods[0].from, now);
   const stretches = stretchesOf(periods, lastUpdateAt, now);
-  const legend = totalsOf(stretches).map(({ status, seconds }) => ({
-    ...statusLook[status],
-    words: `${PERIOD_WORDS[status]} ${formatDuration(seconds)}`,
-  }));
+  const legend = legendOf(stretches);
 
   return (
     <Column
@@ -39,19 +30,26 @@ export function PeriodStrip({ periods, lastUpdateAt }: PeriodStripProps) {
       aria-label={`Since ${start}: ${legend.map(({ words }) => words).join(', ')}`}
       gap="xs"
     >
-      <View style={styles.strip}>
-        {stretches.map(({ status, share }, index) => (
-          <View key={index} style={[styles.stretch, styles[status], { flexGrow: share * 100 }]} />
-        ))}
-      </View>
-      <Row spread>
-        <AppText variant="caption">{start}</AppText>
-        <AppText variant="caption">Now</AppText>
-      </Row>
+      {stretches.length > 1 && (
+        <>
+          <View style={styles.strip}>
+            {stretches.map(({ status, share }, index) => (
+              <View
+                key={index}
+                style={[styles.stretch, styles[status], { flexGrow: share * 100 }]}
+              />
+            ))}
+          </View>
+          <Row spread>
+            <AppText variant="caption">{start}</AppText>
+            <AppText variant="caption">Now</AppText>
+          </Row>
+        </>
+      )}
       <Row wrap gap="none" style={styles.legend}>
-        {legend.map(({ icon, tone, words }) => (
-          <Row key={tone} gap="xs">
-            <Glyph icon={icon} tone={tone} size={14} />
+        {legend.map(({ status, words }) => (
+          <Row key={status} gap="xs">
+            <Glyph icon={statusLook[status].icon} tone={statusLook[status].tone} size={14} />
             <AppText variant="secondary">{words}</AppText>
           </Row>
         ))}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { lastCheckOf, storyOf } from '../../history/story';
 import { useNow } from '../../hooks/useNow';
 import { useSpotContent } from '../../hooks/useSpotContent';
-import type { SpotHistory } from '../../offline/shown';
+import type { PendingState, SpotHistory } from '../../offline/shown';
 import { formatDate } from '../../text/dates';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -13,6 +13,13 @@ import { Column, Row } from '../common/Layout';
 import { StatusBadge } from '../common/StatusBadge';
 import { PhotoButton } from '../photos/PhotoButton';
 import { PeriodStrip } from './PeriodStrip';
+
+/** On a small phone the pending entry itself is below the fold. */
+const PENDING_LINES: Record<PendingState, string> = {
+  waiting: 'Your report is safe on this phone',
+  draft: 'Your report could not go out',
+  choice: 'This may be a known spot',
+};
 
 /** A spot's story at a glance. */
 export function SpotHeader({ history: { spot, summary } }: { history: SpotHistory }) {
@@ -32,7 +39,9 @@ export function SpotHeader({ history: { spot, summary } }: { history: SpotHistor
         <Row gap="m">
           <Column grow>
             <StatusBadge large status={displayStatus(spot, now)} />
-            <AppText variant="secondary">{lastCheckOf(spot, now)}</AppText>
+            <AppText variant="secondary" tone={spot.pending && 'waiting'}>
+              {spot.pending ? PENDING_LINES[spot.pending] : lastCheckOf(spot, now)}
+            </AppText>
           </Column>
           {photo ? (
             <PhotoButton spotId={spot.id} photo={photo} label="Latest photo" style={styles.photo} />

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import { useEffect, useRef } from 'react';
+import { isMilestone } from '../../history/entryWords';
 import { endsInLongFold, type TimelineRow } from '../../history/timeline';
 import type { useSpotHistory } from '../../hooks/useSpotHistory';
 import { useTimeline } from '../../hooks/useTimeline';
@@ -17,14 +18,10 @@ interface TimelineProps {
   query: ReturnType<typeof useSpotHistory>;
 }
 
-const NOT_ON_PHONE = {
-  icon: History,
-  message: 'This history is not on your phone yet. You can still add an update.',
-};
-
 /** A spot's header above its entries, newest first, as one virtualised list. */
 export function Timeline({ history, query }: TimelineProps) {
   const { rows, toggleRun } = useTimeline(history, query.hasMore);
+  const isPartial = history.summary === null;
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const justQueuedId = history.updates.find(update => update.pending)?.id;
   useEffect(() => {
@@ -39,13 +36,13 @@ export function Timeline({ history, query }: TimelineProps) {
         </Rail>
       );
     }
-    const { pending, hidden, status_reported, turn, kind } = row.update;
+    const { pending, hidden, status_reported } = row.update;
     const apart = pending ? 'waiting' : hidden && 'hidden';
     return (
       <Rail
         {...row.rail}
         status={apart || status_reported}
-        strong={!apart && (!!turn || kind === 'initial')}
+        strong={!apart && isMilestone(row.update)}
       >
         <EntryCard row={row} />
       </Rail>
@@ -56,7 +53,7 @@ export function Timeline({ history, query }: TimelineProps) {
     <PagedList
       joined
       listRef={list}
-      query={{ ...query, data: rows }}
+      query={{ ...query, data: isPartial && rows.length === 0 ? undefined : rows }}
       loadsOnSight={!endsInLongFold(rows)}
       keyOf={row => row.key}
       typeOf={row => row.type}
@@ -65,9 +62,12 @@ export function Timeline({ history, query }: TimelineProps) {
         <>
           <SpotHeader history={history} />
           <AppText variant="heading">History</AppText>
+          {isPartial && rows.length > 0 && (
+            <AppText variant="secondary">Earlier entries are not on this phone yet.</AppText>
+          )}
         </>
       }
-      empty={query.isFetching ? {} : NOT_ON_PHONE}
+      empty={{ icon: History, message: 'No entries to show. Add the next one.' }}
     />
   );
 }
