@@ -59,6 +59,8 @@ module.exports = [
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  // There is no React here, and a test's useServer() is no hook.
+  { files: ['server/**', 'test/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   forbid('core/src/**/*.ts', standIns, serverCode, phoneCode, nodeCode),
   forbid('server/src/**/*.ts', onServer),
   forbid('server/src/routes/**/*.ts', onServer, layers('db', 'A route calls a service.')),

@@ -24,6 +24,6 @@ export function AppText({ variant = 'body', tone, centred, style, ...rest }: App
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  text: { flexShrink: 1, maxWidth: '100%' },
   centred: { textAlign: 'center' },
 });
