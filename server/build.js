@@ -4,7 +4,12 @@ const { dependencies } = require('./package.json');
 // core is TypeScript source, so it is bundled in. Every other dependency loads from node_modules.
 buildSync({
   absWorkingDir: __dirname,
-  entryPoints: ['src/main.ts', 'src/commands/migrate.ts', 'src/commands/moderator.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/commands/migrate.ts',
+    'src/commands/moderator.ts',
+    'src/commands/deleteAccount.ts',
+  ],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

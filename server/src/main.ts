@@ -1,19 +1,12 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import { systemClock } from '@tidyround/core';
 import { createApp } from './app';
-import { openMigratedDatabase, runCommand } from './commands/command';
+import { runCommand } from './commands/command';
+import { openContext } from './commands/openContext';
 import type { Context } from './context';
 import { SetupProblem } from './errors';
-import { createLogger } from './logger';
-import { preparePhotoFolder } from './media/photoFiles';
-import { smtpMailer } from './messaging/mail';
-import { smsGateway } from './messaging/sms';
 import { startJanitor } from './services/janitor';
-import { readSettings } from './settings';
 
-/** A silent database holds up no request for long, and a silent server holds no lock for long. */
-const DATABASE_TIMEOUTS_MS = { query_timeout: 15_000, idle_in_transaction_session_timeout: 30_000 };
 /** Longer than proxies keep a connection, or they would send on one that is just closing. */
 const KEEP_ALIVE_MS = 130_000;
 const SHUTDOWN_GRACE_MS = 10_000;
@@ -34,16 +27,7 @@ async function finishRequests(server: Server): Promise<void> {
 }
 
 runCommand(async () => {
-  const settings = readSettings(process.env);
-  await preparePhotoFolder(settings.photoDir);
-  const context: Context = {
-    settings,
-    db: await openMigratedDatabase(settings.databaseUrl, DATABASE_TIMEOUTS_MS),
-    mailer: smtpMailer(settings.smtpUrl, settings.mailFrom),
-    sms: settings.smsGatewayUrl ? smsGateway(settings.smsGatewayUrl) : null,
-    clock: systemClock,
-    logger: createLogger(settings.logLevel),
-  };
+  const context = await openContext();
   const server = await listen(context);
   const stopJanitor = startJanitor(context);
   context.logger.info({ listening: server.address() }, 'Tidyround is ready');

@@ -27,7 +27,10 @@ const variables = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(65_535, 'give a port number up to 65535').default(3000),
   LOG_LEVEL: z.enum(['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent']).default('info'),
-  SMS_GATEWAY_URL: z.url({ protocol: /^https?$/, error: 'give an HTTP(S) address' }).optional(),
+  SMS_GATEWAY_URL: z
+    .url('give an HTTP(S) address, with any key in its path or query, not before an @')
+    .regex(/^https?:\/\/[^/?@]+([/?]|$)/)
+    .optional(),
   CONTACT_EMAIL: z.email('give an email address').optional(),
 });
 
@@ -39,7 +42,9 @@ function check<Schema extends z.ZodType>(schema: Schema, environment: Environmen
   const result = schema.safeParse(Object.fromEntries(filled));
   if (!result.success) {
     const lines = result.error.issues.map(({ path, message }) => `  ${path.join()}: ${message}`);
-    throw new SetupProblem(['Set these in the environment or in .env:', ...lines].join('\n'));
+    throw new SetupProblem(
+      ['Set these in the environment or in .env:', ...new Set(lines)].join('\n'),
+    );
   }
   return result.data;
 }

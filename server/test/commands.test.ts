@@ -3,9 +3,10 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { systemClock } from '@tidyround/core';
+import { openAccount } from '../src/db/accounts';
 import { readSettings } from '../src/settings';
 import { bodyOf, LONDON, useServer } from './support';
-import { createDatabase, SERVER_DIR } from './support/database';
+import { createDatabase, SERVER_DIR, wholeDatabase } from './support/database';
 import { startProcess } from './support/processes';
 
 const server = useServer({ clock: systemClock });
@@ -88,6 +89,16 @@ test('moderator grants and revokes the role, with effect on the next request', a
     failed: true,
     output: expect.stringMatching(/^Nobody/),
   });
+});
+
+test('delete-account erases the person with an address, with or without a username', async () => {
+  const dee = await server.signUp('dee');
+  await openAccount(server.db, '+447700900123', new Date());
+  const deleteAccount = address => run('dist/deleteAccount.js', server.environment, address);
+
+  await Promise.all([deleteAccount('Dee@Example.org'), deleteAccount('+44 7700 900123')]);
+  expect((await dee.send('GET', '/me')).status).toBe(401);
+  expect(await wholeDatabase(server.db)).not.toMatch(/dee@example|447700900123/);
 });
 
 test('the contact address defaults to the address of the sender', () => {

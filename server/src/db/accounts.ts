@@ -11,6 +11,15 @@ export async function openAccount(db: Queryable, address: string, now: Date): Pr
   return onlyRow(result).id;
 }
 
+export async function findAccount(db: Queryable, address: string) {
+  const { rows } = await db.query<{ id: string; has_profile: boolean }>(
+    `SELECT id, username IS NOT NULL AS has_profile
+     FROM accounts LEFT JOIN profiles USING (id) WHERE address = $1`,
+    [address],
+  );
+  return rows[0];
+}
+
 /** Forgets the addresses of people who never chose a username and are signed in nowhere. */
 export async function deleteAbandonedAccounts(db: Queryable, madeBefore: Date) {
   await db.query(

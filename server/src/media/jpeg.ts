@@ -8,7 +8,8 @@ export type Renditions = Record<PhotoSize, Buffer>;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const THUMB_EDGE_PX = 480;
 
-// No image is decoded twice, so sharp's cache would only hold memory.
+// No image is decoded twice, so sharp's cache would only hold memory. glibc would hold the freed
+// pixels too, once for each thread, which is why `npm start` sets MALLOC_MMAP_THRESHOLD_.
 sharp.cache(false);
 
 /** A progressive JPEG is held whole while it decodes: allow two at a time, or one large one. */
