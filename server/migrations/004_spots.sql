@@ -1,16 +1,5 @@
 -- Up Migration
 
--- A point on the WGS84 ellipsoid, in metres from the Earth's centre. Within 5 km the straight line
--- between two of them is the geography distance to within a millimetre. An index can order by it,
--- where a geography index orders on a sphere and would disagree with the distances shown.
-CREATE FUNCTION geocentric(lat float8, lng float8) RETURNS geometry
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN ST_MakePoint(
-  6378137 * cosd(lat) * cosd(lng) / sqrt(1 - 0.00669437999014 * sind(lat) ^ 2),
-  6378137 * cosd(lat) * sind(lng) / sqrt(1 - 0.00669437999014 * sind(lat) ^ 2),
-  6335439.327292829 * sind(lat) / sqrt(1 - 0.00669437999014 * sind(lat) ^ 2)
-);
-
 CREATE TABLE spots (
   id uuid PRIMARY KEY,
   created_by uuid REFERENCES profiles,
@@ -41,8 +30,6 @@ CREATE TABLE spots (
 
   visible boolean NOT NULL GENERATED ALWAYS AS (NOT hidden AND update_count > 0) STORED
 );
-CREATE INDEX spots_near ON spots USING gist (geocentric(lat, lng) gist_geometry_ops_nd)
-  WHERE visible;
 CREATE INDEX spots_in_box ON spots USING gist (point(lng, lat))
   INCLUDE (id, lat, lng, status, last_update_at) WHERE visible;
 CREATE INDEX spots_in_region ON spots (region_id, last_update_at, id) WHERE visible;

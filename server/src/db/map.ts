@@ -1,15 +1,13 @@
 import { type Bounds, MAX_MAP_ITEMS } from '@tidyround/core';
 import { type CellWindow, splitAtDateLine } from '../mapGrid';
 import { PARTS_PER_DEGREE } from './counters';
+import { isoTime } from './json';
 import { onlyRow, type Queryable } from './pool';
 import { type Bind, parameters, rowsOf } from './statement';
 
-// PostgreSQL writes the map's JSON. A view holds up to 300 rows, and parsing them only to print
-// them again would halve what one server process can serve.
-
 const PIN_JSON = `'{"id":"' || s.id || '","lat":' || s.lat || ',"lng":' || s.lng
   || ',"status":"' || s.status
-  || '","last_update_at":"' || to_char(s.last_update_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS') || 'Z"}'`;
+  || '","last_update_at":"' || ${isoTime('s.last_update_at')} || '"}'`;
 
 const centre = (sum: string) => `(${sum} / c.spot_count)::float8 / ${PARTS_PER_DEGREE}`;
 const CLUSTER_JSON = `'{"lat":' || ${centre('c.lat_sum')} || ',"lng":' || ${centre('c.lng_sum')}
@@ -19,7 +17,7 @@ const ONLY_SPOT_ID = `CASE WHEN c.spot_count = 1
   THEN encode(substring(bit_send(c.ids) FROM 5), 'hex')::uuid END`;
 
 /** For each side of the 180th meridian, the condition that a spot `s` lies in the box. */
-export function withinParts(bounds: Bounds, bind: Bind): string[] {
+function withinParts(bounds: Bounds, bind: Bind): string[] {
   return splitAtDateLine(bounds).map(
     ({ west, south, east, north }) =>
       `point(s.lng, s.lat) <@ ${bind(`${west},${south},${east},${north}`)}::box`,

@@ -1,12 +1,14 @@
 import { type Spot, type SpotDetail, type SpotSummary, spotSummarySchema } from '@tidyround/core';
+import { isoTime } from './json';
 import type { Queryable } from './pool';
 import { rowsOf } from './statement';
 import { spotVisibleTo, type Viewer, viewerValues } from './visibility';
 
 /** A spot `s` as replies show it. */
-export const SPOT_COLUMNS = `s.id, s.lat, s.lng, s.region_id, s.status, s.created_by, s.created_at,
-  s.last_update_at, s.cleared_at, NOT s.visible AS hidden, s.description, s.description_by,
-  s.photo_key, s.photo_by, s.update_count`;
+export const SPOT_COLUMNS = `s.id, s.lat, s.lng, s.region_id, s.status, s.created_by,
+  ${isoTime('s.created_at')} AS created_at, ${isoTime('s.last_update_at')} AS last_update_at,
+  ${isoTime('s.cleared_at')} AS cleared_at, NOT s.visible AS hidden,
+  s.description, s.description_by, s.photo_key, s.photo_by, s.update_count`;
 
 export const SUMMARY_FIELDS = spotSummarySchema.keyof().options;
 

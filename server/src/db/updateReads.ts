@@ -1,4 +1,5 @@
-import { type Activity, SCORING_WINDOW_MS, type ScoredUpdate, type Update } from '@tidyround/core';
+import { SCORING_WINDOW_MS, type ScoredUpdate, type Update } from '@tidyround/core';
+import { isoTime, jsonRow, type JsonRow } from './json';
 import type { Queryable } from './pool';
 import { PAGE_LIMIT, parameters, rowsOf } from './statement';
 import {
@@ -15,10 +16,11 @@ import {
  */
 function updateColumns(isSpotHidden: string, seesSpot: string): string {
   return `u.id, u.spot_id,
-    (SELECT json_build_object('id', id, 'username', username) FROM profiles WHERE id = u.author_id)
-      AS author,
+    (SELECT row_to_json(person) FROM (SELECT id, username FROM profiles) person
+     WHERE id = u.author_id) AS author,
     u.kind, u.status_reported, u.text, u.photo_key, u.points_awarded,
-    u.hidden OR ${isSpotHidden} AS hidden, u.observed_at, u.created_at, u.edited_at,
+    u.hidden OR ${isSpotHidden} AS hidden, ${isoTime('u.observed_at')} AS observed_at,
+    ${isoTime('u.created_at')} AS created_at, ${isoTime('u.edited_at')} AS edited_at,
     CASE WHEN ${seesSpot} THEN u.turn END AS turn`;
 }
 
@@ -34,6 +36,7 @@ export const UPDATE_JOINS = 'JOIN spots s ON s.id = u.spot_id';
 
 /** Lists of updates run by a time, and then by arrival. */
 export type Arrived<Row> = Row & { arrival: number };
+export type ArrivalRow = JsonRow & { time: string; arrival: number };
 export type ArrivalKey = [time: string, arrival: number];
 
 export async function viewUpdate(
@@ -62,11 +65,11 @@ export function listHistory(
   db: Queryable,
   viewer: Viewer,
   { spot, photosOnly, after }: HistorySearch,
-): Promise<Arrived<Update>[]> {
+): Promise<ArrivalRow[]> {
   const { values, bind } = parameters(...viewerValues(viewer), spot.id, spot.hidden);
   return rowsOf(
     db,
-    `SELECT ${updateColumns('$4', 'true')}, u.arrival FROM updates u
+    `SELECT ${jsonRow(updateColumns('$4', 'true'))}, u.observed_at AS time, u.arrival FROM updates u
      WHERE u.spot_id = $3 AND ${entryVisibleTo('$1', '$2')}
        ${photosOnly ? 'AND u.photo_key IS NOT NULL' : ''}
        ${after ? `AND (u.observed_at, u.arrival) < (${after.map(bind)})` : ''}
@@ -80,11 +83,12 @@ export function listOwnUpdates(
   db: Queryable,
   viewer: Viewer,
   after?: ArrivalKey,
-): Promise<Arrived<Activity>[]> {
+): Promise<ArrivalRow[]> {
   const { values, bind } = parameters(...viewerValues(viewer));
   return rowsOf(
     db,
-    `SELECT ${activityColumns(spotVisibleTo('$1', '$2'))}, u.arrival FROM updates u ${UPDATE_JOINS}
+    `SELECT ${jsonRow(activityColumns(spotVisibleTo('$1', '$2')))}, u.created_at AS time, u.arrival
+     FROM updates u ${UPDATE_JOINS}
      WHERE u.author_id = $1 ${after ? `AND (u.created_at, u.arrival) < (${after.map(bind)})` : ''}
      ORDER BY u.created_at DESC, u.arrival DESC LIMIT ${PAGE_LIMIT}`,
     values,

@@ -1,17 +1,34 @@
-import type { HistoryEntry, Turn, Update } from '@tidyround/core';
-import type { Queryable } from './pool';
+import type { HistoryEntry, SpotStatus, Turn, Update } from '@tidyround/core';
+import { onlyRow, type Queryable } from './pool';
 import { parameters, rowsOf } from './statement';
 
-export type StoredEntry = HistoryEntry & Pick<Update, 'id' | 'hidden' | 'created_at' | 'turn'>;
+export type StoredEntry = HistoryEntry & Pick<Update, 'id' | 'created_at' | 'turn'>;
 
-/** A spot's whole history, hidden updates too, in the order in which it is folded. */
+/** A spot's visible updates, in the order in which they are folded. */
 export function readEntries(db: Queryable, spotId: string): Promise<StoredEntry[]> {
   return rowsOf(
     db,
-    `SELECT id, author_id, status_reported, observed_at, text, photo_key, hidden, created_at, turn
-     FROM updates WHERE spot_id = $1 ORDER BY observed_at, arrival`,
+    `SELECT id, author_id, status_reported, observed_at, text, photo_key, created_at, turn
+     FROM updates WHERE spot_id = $1 AND NOT hidden ORDER BY observed_at, arrival`,
     [spotId],
   );
+}
+
+/** Whether a spot has updates besides `id`, and its two newest visible ones that name a status. */
+export async function readDeciding(db: Queryable, spotId: string, id: string) {
+  const rows = await rowsOf<{
+    has_others: boolean;
+    deciding: { id: string; status: SpotStatus }[];
+  }>(
+    db,
+    `SELECT EXISTS (SELECT FROM updates WHERE spot_id = $1 AND id <> $2) AS has_others,
+       to_json(ARRAY(
+         SELECT json_build_object('id', id, 'status', status_reported) FROM updates
+         WHERE spot_id = $1 AND NOT hidden AND status_reported <> 'unchanged'
+         ORDER BY observed_at DESC, arrival DESC LIMIT 2)) AS deciding`,
+    [spotId, id],
+  );
+  return onlyRow({ rows });
 }
 
 /** What became of an id that was sent before. One statement, so a deletion cannot slip between. */

@@ -2,6 +2,7 @@ import { idSchema, pageQuery, spotPage } from '@tidyround/core';
 import { z } from 'zod';
 import { saveSpot, unsaveSpot } from '../services/saved';
 import { readSaved } from '../services/spotLists';
+import { jsonText } from './answers';
 import { route } from './route';
 
 const savedPath = z.object({ spotId: idSchema });
@@ -14,7 +15,7 @@ export const savedRoutes = [
     access: 'member',
     query: pageQuery,
     reply: spotPage,
-    handle: ({ context, user, query }) => readSaved(context, user, query.cursor),
+    handle: ({ context, user, query }) => readSaved(context, user, query.cursor).then(jsonText),
   }),
   route({
     method: 'put',

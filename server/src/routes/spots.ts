@@ -31,12 +31,11 @@ export const spotRoutes = [
     access: 'member',
     query: spotsQuery,
     reply: z.union([spotPage, mapReply]),
-    async handle({ context, user, query }) {
+    handle({ context, user, query }) {
       const { bbox, near, region = '' } = query;
-      if (bbox) return jsonText(await readMap(context, bbox));
-      return near
-        ? readNearby(context, user, near, query)
-        : readRegion(context, user, region, query);
+      if (bbox) return readMap(context, bbox).then(jsonText);
+      if (near) return readNearby(context, user, near, query).then(jsonText);
+      return readRegion(context, user, region, query).then(jsonText);
     },
   }),
   route({
@@ -62,7 +61,7 @@ export const spotRoutes = [
     params: spotPath,
     reply: spotDetailReply,
     refusals: { 404: ['not_found'] },
-    handle: ({ context, user, params }) => readSpot(context, user, params.id),
+    handle: ({ context, user, params }) => readSpot(context, user, params.id).then(jsonText),
   }),
   route({
     method: 'get',
@@ -73,7 +72,8 @@ export const spotRoutes = [
     query: historyQuery,
     reply: updatePage,
     refusals: { 404: ['not_found'] },
-    handle: ({ context, user, params, query }) => readHistory(context, user, params.id, query),
+    handle: ({ context, user, params, query }) =>
+      readHistory(context, user, params.id, query).then(jsonText),
   }),
   route({
     method: 'post',

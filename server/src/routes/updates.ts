@@ -10,6 +10,7 @@ import {
 import { z } from 'zod';
 import { deleteUpdate, editUpdate, foreseeDeletion } from '../services/historyEdits';
 import { readOwnUpdates, readScoring, requireUpdate } from '../services/historyReads';
+import { jsonText } from './answers';
 import { route } from './route';
 
 const updatePath = z.object({ id: idSchema });
@@ -66,7 +67,8 @@ export const updateRoutes = [
     access: 'member',
     query: pageQuery,
     reply: activityPage,
-    handle: ({ context, user, query }) => readOwnUpdates(context, user, query.cursor),
+    handle: ({ context, user, query }) =>
+      readOwnUpdates(context, user, query.cursor).then(jsonText),
   }),
   route({
     method: 'get',

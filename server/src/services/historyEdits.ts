@@ -1,8 +1,9 @@
 import {
   type DeletionEffects,
   EDIT_WINDOW_HOURS,
+  emptyHistory,
   isEditable,
-  replayHistory,
+  type SpotStatus,
   type Update,
   updateText,
 } from '@tidyround/core';
@@ -10,16 +11,10 @@ import type { Context } from '../context';
 import { erasePoints } from '../db/points';
 import { inTransaction, type Queryable } from '../db/pool';
 import { deleteSpotIfEmpty, lockSpotOf } from '../db/spotWrites';
-import {
-  deleteUpdateRow,
-  readEntries,
-  retireId,
-  saveText,
-  type StoredEntry,
-} from '../db/updateWrites';
+import { deleteUpdateRow, readDeciding, retireId, saveText } from '../db/updateWrites';
 import type { Viewer } from '../db/visibility';
 import { InvalidRequest, Refusal } from '../errors';
-import { refold, rewriteHistory, visibleOf } from './historyFold';
+import { refold, rewriteHistory } from './historyFold';
 import { noSuchUpdate, requireUpdate } from './historyReads';
 import { discardPhotos, removeDiscardedPhotos } from './photos';
 import { lockProfile } from './profiles';
@@ -93,16 +88,14 @@ export async function foreseeDeletion(
   id: string,
 ): Promise<DeletionEffects> {
   const update = await requireOwnUpdate(db, author, id);
-  const entries = await readEntries(db, update.spot_id);
-  const others = entries.filter(entry => entry.id !== id);
-  const statusOf = (history: StoredEntry[]) =>
-    replayHistory(update.created_at, visibleOf(history)).state.status;
-  const status = statusOf(others);
-  const spot_deleted = others.length === 0;
-  const staysAsSeen = spot_deleted || update.hidden || status === statusOf(entries);
+  const { has_others, deciding } = await readDeciding(db, update.spot_id, id);
+  const statusAfter = (newest?: { status: SpotStatus }) =>
+    (newest ?? emptyHistory(update.created_at)).status;
+  const status = statusAfter(deciding.find(entry => entry.id !== id));
+  const changes = has_others && !update.hidden && status !== statusAfter(deciding[0]);
   return {
     points_lost: update.hidden ? 0 : update.points_awarded,
-    status_becomes: staysAsSeen ? null : status,
-    spot_deleted,
+    status_becomes: changes ? status : null,
+    spot_deleted: !has_others,
   };
 }

@@ -5,13 +5,9 @@ import type { Queryable } from '../db/pool';
 import { saveSpotState, type StoredSpot } from '../db/spotWrites';
 import { readEntries, saveTurns, type StoredEntry } from '../db/updateWrites';
 
-export function visibleOf(entries: StoredEntry[]): StoredEntry[] {
-  return entries.filter(entry => !entry.hidden);
-}
-
 /** Folds a locked spot's history from the start, and stores the result. */
 export async function refold(tx: Queryable, locked: StoredSpot) {
-  const entries = visibleOf(await readEntries(tx, locked.id));
+  const entries = await readEntries(tx, locked.id);
   const { state, turns } = replayHistory(locked.created_at, entries);
   const spot = { ...locked, ...state };
   const updates = entries.map((entry, index) => ({ ...entry, turn: turns[index] ?? null }));
@@ -33,7 +29,7 @@ export async function rewriteHistory(
   change: (updates: StoredEntry[]) => Promise<unknown>,
   hidden = spot.hidden,
 ) {
-  const updates = visibleOf(await readEntries(tx, spot.id));
+  const updates = await readEntries(tx, spot.id);
   await change(updates);
   const after = await refold(tx, { ...spot, hidden });
   await moveCounters(tx, { spot, updates }, after);

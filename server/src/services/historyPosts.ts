@@ -16,8 +16,8 @@ import { moveCounters } from '../db/counters';
 import { recordAward } from '../db/points';
 import type { Queryable } from '../db/pool';
 import type { Member } from '../db/signIns';
-import { listSpotsNear } from '../db/spotLists';
 import { hasVisited } from '../db/spotReads';
+import { listSpotsNear } from '../db/spotsNear';
 import {
   insertSpot,
   isInPublicView,
@@ -35,19 +35,13 @@ import { claimPhoto } from './photos';
 import { type Posted, postOnce } from './postOnce';
 import { requireRegionAt } from './regions';
 
-/** More ids than a request can rule out, so no place ever holds this many spots. */
-const MOST_DUPLICATES = 1000;
-
 async function refuseDuplicates(tx: Queryable, request: NewSpotRequest): Promise<void> {
   await lockLatitude(tx, request.lat);
-  const spots = await listSpotsNear(tx, {
-    centre: request,
-    radiusM: DUPLICATE_RADIUS_M,
-    limit: MOST_DUPLICATES,
-  });
+  const near = await listSpotsNear(tx, { centre: request, radiusM: DUPLICATE_RADIUS_M, all: true });
   const ruledOut = new Set(request.different_from);
-  if (spots.some(spot => !ruledOut.has(spot.id))) {
+  if (near.some(({ id }) => !ruledOut.has(id))) {
     const message = `There is already a spot within ${DUPLICATE_RADIUS_M} m. Is it one of these?`;
+    const spots = near.map(({ json }) => JSON.parse(json));
     throw new Refusal(409, 'duplicate_spot', message, { spots });
   }
 }

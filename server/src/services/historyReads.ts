@@ -1,11 +1,11 @@
-import type { ActivityPage, ScoringReply, SpotDetail, Update, UpdatePage } from '@tidyround/core';
+import type { ScoringReply, Update } from '@tidyround/core';
 import type { Context } from '../context';
 import type { Queryable } from '../db/pool';
 import { viewSpot } from '../db/spotReads';
 import { listHistory, listOwnUpdates, listScored, viewUpdate } from '../db/updateReads';
 import type { Viewer } from '../db/visibility';
 import { Refusal } from '../errors';
-import { readUpdatePage } from './paging';
+import { BY_ARRIVAL, pageJson, readPage } from './paging';
 
 // Hidden and deleted things get the same answer, so that nobody learns what was flagged.
 export const noSuchSpot = () => new Refusal(404, 'not_found', 'This spot is no longer on the map.');
@@ -23,32 +23,35 @@ export async function requireUpdate(db: Queryable, viewer: Viewer, id: string): 
   return update;
 }
 
-export async function readSpot({ db }: Context, viewer: Viewer, id: string): Promise<SpotDetail> {
+/** A `SpotDetail` as JSON text. */
+export async function readSpot({ db }: Context, viewer: Viewer, id: string): Promise<string> {
   const { spot, summary, saved, visited } = await requireSpot(db, viewer, id);
-  const page = await readUpdatePage(undefined, 'observed_at', () =>
-    listHistory(db, viewer, { spot }),
-  );
-  return { spot, summary, saved, visited, ...page };
+  const page = await readPage(undefined, BY_ARRIVAL, () => listHistory(db, viewer, { spot }));
+  return pageJson('updates', page, { spot, summary, saved, visited });
 }
 
+/** An `UpdatePage` as JSON text. */
 export async function readHistory(
   { db }: Context,
   viewer: Viewer,
   spotId: string,
   { cursor, photos }: { cursor?: string; photos?: boolean },
-): Promise<UpdatePage> {
-  return readUpdatePage(cursor, 'observed_at', async after => {
+): Promise<string> {
+  const page = await readPage(cursor, BY_ARRIVAL, async after => {
     const { spot } = await requireSpot(db, viewer, spotId);
     return listHistory(db, viewer, { spot, photosOnly: photos, after });
   });
+  return pageJson('updates', page);
 }
 
-export function readOwnUpdates(
+/** An `ActivityPage` as JSON text. */
+export async function readOwnUpdates(
   { db }: Context,
   viewer: Viewer,
   cursor?: string,
-): Promise<ActivityPage> {
-  return readUpdatePage(cursor, 'created_at', after => listOwnUpdates(db, viewer, after));
+): Promise<string> {
+  const page = await readPage(cursor, BY_ARRIVAL, after => listOwnUpdates(db, viewer, after));
+  return pageJson('updates', page);
 }
 
 export async function readScoring({ db, clock }: Context, userId: string): Promise<ScoringReply> {

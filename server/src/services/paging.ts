@@ -1,10 +1,16 @@
 import { PAGE_SIZE } from '@tidyround/core';
 import { z } from 'zod';
-import type { ArrivalKey, Arrived } from '../db/updateReads';
+import type { JsonRow } from '../db/json';
+import type { ArrivalKey, ArrivalRow, Arrived } from '../db/updateReads';
 import { InvalidRequest } from '../errors';
 
 /** A time in a cursor. PostgreSQL has no year 0. */
 export const cursorTime = z.iso.datetime({ precision: 3 }).regex(/^(?!0000)/);
+
+interface Page<Row> {
+  rows: Row[];
+  next_cursor: string | null;
+}
 
 function readCursor<Key>(cursor: string, keySchema: z.ZodType<Key>): Key {
   try {
@@ -24,7 +30,7 @@ export async function readPage<Row, Key>(
   cursor: string | undefined,
   order: { keySchema: z.ZodType<Key>; keyOf(row: NoInfer<Row>): NoInfer<Key> },
   read: (after?: Key) => Promise<Row[]>,
-): Promise<{ rows: Row[]; next_cursor: string | null }> {
+): Promise<Page<Row>> {
   const found = await read(cursor === undefined ? undefined : readCursor(cursor, order.keySchema));
   const rows = found.slice(0, PAGE_SIZE);
   const last = found.length > PAGE_SIZE && rows.at(-1);
@@ -34,7 +40,19 @@ export async function readPage<Row, Key>(
   };
 }
 
+/** The reply's JSON text, with the rows under `name` and any other fields `beside` them. */
+export function pageJson(name: string, { rows, next_cursor }: Page<JsonRow>, beside = {}): string {
+  const rest = JSON.stringify({ next_cursor, ...beside });
+  return `{"${name}":[${rows.map(row => row.json).join()}],${rest.slice(1)}`;
+}
+
 const arrivalKey = z.tuple([cursorTime, z.int()]);
+
+/** The order of every list of updates. */
+export const BY_ARRIVAL = {
+  keySchema: arrivalKey,
+  keyOf: (row: ArrivalRow): ArrivalKey => [row.time, row.arrival],
+};
 
 /** One page of updates that are ordered by `time`, and then by arrival. */
 export async function readUpdatePage<Time extends string, Row extends Record<Time, string>>(
