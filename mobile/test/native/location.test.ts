@@ -84,10 +84,10 @@ describe('on Android', () => {
     expect(await createLocation().requestPermission()).toBe(allowed);
   });
 
-  test('a prompt that cannot be shown is no refusal', async () => {
+  test('a prompt that cannot be shown grants nothing', async () => {
     PermissionsAndroid.check.mockResolvedValue(false);
     PermissionsAndroid.requestMultiple.mockRejectedValue(new Error('E_INVALID_ACTIVITY'));
-    expect(await createLocation().currentPosition()).toEqual({ outcome: 'unavailable' });
+    expect(await createLocation().currentPosition()).toEqual({ outcome: 'denied' });
   });
 });
 
@@ -117,6 +117,16 @@ describe('on iOS', () => {
     );
     expect(await location.currentPosition()).toEqual({ outcome: 'denied' });
     expect(Geolocation.watchPosition).not.toHaveBeenCalled();
+  });
+
+  test('a second screen that asks leaves the watch under way alone', async () => {
+    const location = createLocation();
+    const result = location.currentPosition();
+    await pass(500);
+    expect(await location.requestPermission()).toBe(true);
+    expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
+    await sendFix(51, 8);
+    expect(await result).toEqual(found(51, 8));
   });
 
   test('permission withdrawn during a watch is reported', async () => {

@@ -114,3 +114,16 @@ test.each([
   mapReports('regionChangeComplete', { latitude: -17, latitudeDelta: 2, ...longitudes });
   expect(onBoundsChange).toHaveBeenCalledWith({ west: 178, south: -18, east: -176, north: -16 });
 });
+
+test('the reported view reaches under the floating controls', () => {
+  const onBoundsChange = jest.fn();
+  show({ onBoundsChange, padding: { top: 100, bottom: 50 } });
+  mapReports('layout', { nativeEvent: { layout: { height: 550 } } });
+  mapReports('regionChangeComplete', {
+    latitude: 0,
+    longitude: 0,
+    latitudeDelta: 4,
+    longitudeDelta: 2,
+  });
+  expect(onBoundsChange).toHaveBeenCalledWith({ west: -1, south: -2.5, east: 1, north: 3 });
+});

@@ -1,5 +1,6 @@
 import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
+import { shared } from '../../lib/turns';
 import type { LocationService, Position, PositionResult } from '../location';
 import { createPermissionRequest } from './locationPermission';
 
@@ -50,12 +51,6 @@ function bestFix(): Promise<PositionResult> {
   });
 }
 
-/** Callers share the run that is under way. The library loses track of overlapping requests. */
-function shared<Result>(run: () => Promise<Result>): () => Promise<Result> {
-  let running: Promise<Result> | undefined;
-  return () => (running ??= run().finally(() => (running = undefined)));
-}
-
 export function createLocation(): LocationService {
   Geolocation.setRNConfiguration({
     // On iOS the library asks again by itself once "Allow Once" has run out.
@@ -65,15 +60,19 @@ export function createLocation(): LocationService {
     // Falls back to Android's own provider on a phone without Play Services.
     locationProvider: 'playServices',
   });
-  const requestPermission = shared(createPermissionRequest());
+  // The library loses track of requests that overlap.
+  const ask = shared(createPermissionRequest());
+  let watching = false;
 
   async function currentPosition(): Promise<PositionResult> {
-    try {
-      return (await requestPermission()) ? await bestFix() : { outcome: 'denied' };
-    } catch {
-      // Android cannot show its prompt while the app is in the background.
-      return { outcome: 'unavailable' };
-    }
+    if (!(await ask())) return { outcome: 'denied' };
+    watching = true;
+    return bestFix().finally(() => (watching = false));
   }
-  return { requestPermission, currentPosition: shared(currentPosition) };
+
+  return {
+    // On iOS, asking would end the watch that is under way.
+    requestPermission: async () => watching || ask(),
+    currentPosition: shared(currentPosition),
+  };
 }

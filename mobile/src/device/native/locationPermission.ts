@@ -6,8 +6,9 @@ async function requestOnAndroid(): Promise<boolean> {
   const { ACCESS_COARSE_LOCATION: coarse, ACCESS_FINE_LOCATION: fine } =
     PermissionsAndroid.PERMISSIONS;
   if (await PermissionsAndroid.check(coarse)) return true;
-  const answers = await PermissionsAndroid.requestMultiple([coarse, fine]);
-  return answers[coarse] === PermissionsAndroid.RESULTS.GRANTED;
+  // The request fails when the app is no longer on screen.
+  const answers = await PermissionsAndroid.requestMultiple([coarse, fine]).catch(() => null);
+  return answers?.[coarse] === PermissionsAndroid.RESULTS.GRANTED;
 }
 
 function promptOnIos(): Promise<boolean> {

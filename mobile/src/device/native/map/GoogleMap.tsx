@@ -1,37 +1,21 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import ClusteredMap from 'react-native-map-clustering';
 import { PROVIDER_GOOGLE, type MapPressEvent, type PoiClickEvent } from 'react-native-maps';
 import { useTheme } from '../../../styles/theme';
 import type { MapProps } from '../../map';
-import { PlacementMarker, PositionMarker } from './CircledMarkers';
-import { toCoordinate, toPoint } from './geometry';
+import { toPoint } from './geometry';
 import { boundsThatPart, renderPinGroup, type GroupedPin, type PinGroup } from './pinGroups';
-import { ClusterMarker, PinMarker } from './SpotMarkers';
 import { useCamera } from './useCamera';
+import { useMarkers } from './useMarkers';
 
 /** In the clustering library's units, which come to between one and two points. */
 const OVERLAP_RADIUS = 30;
 
 export function GoogleMap(props: MapProps) {
-  const { pins, clusters, placement, position, padding } = props;
-  const { onPress, onPinsPress, onClusterPress } = props;
+  const { padding, onPress, onPinsPress } = props;
   const scheme = useTheme().dark ? 'dark' : 'light';
   const { show, cameraProps } = useCamera(props);
-
-  const pinMarkers = useMemo(
-    () =>
-      pins.map(pin => (
-        <PinMarker
-          key={pin.id}
-          pin={pin}
-          coordinate={toCoordinate(pin)}
-          cluster={pin.highlighted ? false : undefined}
-          onPress={onPinsPress}
-        />
-      )),
-    [pins, onPinsPress],
-  );
+  const markers = useMarkers(props);
 
   function pressGround({ nativeEvent }: MapPressEvent | PoiClickEvent) {
     onPress?.(toPoint(nativeEvent.coordinate));
@@ -69,18 +53,7 @@ export function GoogleMap(props: MapProps) {
       renderCluster={renderPinGroup}
       onClusterPress={pressGroup}
     >
-      {pinMarkers}
-      {clusters?.map(cluster => (
-        <ClusterMarker
-          key={`${cluster.lat},${cluster.lng}`}
-          centre={cluster}
-          count={cluster.count}
-          label={cluster.label}
-          onPress={() => onClusterPress?.(cluster)}
-        />
-      ))}
-      {position && <PositionMarker {...position} onPress={onPress} />}
-      {placement && <PlacementMarker {...placement} />}
+      {markers}
     </ClusteredMap>
   );
 }

@@ -1,5 +1,4 @@
 import type { Point } from '@tidyround/core';
-import { memo } from 'react';
 import type { LatLng } from 'react-native-maps';
 import { ClusterBubble } from '../../../components/markers/ClusterBubble';
 import { SpotPin } from '../../../components/markers/SpotPin';
@@ -9,25 +8,27 @@ import { toCoordinate } from './geometry';
 
 interface PinMarkerProps {
   pin: MapPin;
-  onPress?(ids: string[]): void;
+  onPress(): void;
   /** The clustering library merges the map's children that have this. */
   coordinate: LatLng;
   /** Keeps the pin apart. With `true` the library would take the pin itself for a cluster. */
   cluster?: false;
 }
 
-export const PinMarker = memo(({ pin, coordinate, onPress }: PinMarkerProps) => (
-  <DrawnMarker
-    key={[pin.status, pin.waiting, pin.highlighted, pin.tag].join()}
-    label={pin.label}
-    coordinate={coordinate}
-    anchor={ANCHORS.tip}
-    zIndex={pin.highlighted ? LAYERS.highlighted : LAYERS.spots}
-    onPress={() => onPress?.([pin.id])}
-  >
-    <SpotPin {...pin} />
-  </DrawnMarker>
-));
+export function PinMarker({ pin, coordinate, onPress }: PinMarkerProps) {
+  return (
+    <DrawnMarker
+      key={[pin.status, pin.waiting, pin.highlighted, pin.tag].join()}
+      label={pin.label}
+      coordinate={coordinate}
+      anchor={ANCHORS.tip}
+      zIndex={pin.highlighted ? LAYERS.highlighted : LAYERS.spots}
+      onPress={onPress}
+    >
+      <SpotPin {...pin} />
+    </DrawnMarker>
+  );
+}
 
 interface ClusterMarkerProps {
   centre: Point;

@@ -25,8 +25,20 @@ export function toBounds({ latitude, longitude, latitudeDelta, longitudeDelta }:
   const width = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
   return {
     west: wrapLongitude(longitude - width / 2),
-    south: Math.max(-90, latitude - latitudeDelta / 2),
+    south: latitude - latitudeDelta / 2,
     east: wrapLongitude(longitude + width / 2),
-    north: Math.min(90, latitude + latitudeDelta / 2),
+    north: latitude + latitudeDelta / 2,
+  };
+}
+
+/** Google leaves the padding out of the view that it reports, though the map shows there too. */
+export function withPadding(inner: Bounds, height: number, { top = 0, bottom = 0 } = {}): Bounds {
+  const innerHeight = height - top - bottom;
+  if (innerHeight <= 0) return inner;
+  const degreesPerPoint = (inner.north - inner.south) / innerHeight;
+  return {
+    ...inner,
+    south: Math.max(-90, inner.south - bottom * degreesPerPoint),
+    north: Math.min(90, inner.north + top * degreesPerPoint),
   };
 }
