@@ -1,15 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../styles/theme';
+import { shortCount } from '../../text/counts';
 import { MarkerText } from './MarkerText';
 import { clusterSize } from './sizes';
-
-/** Four characters at most: "950", "1.2k", "48k", "1.1M". */
-function shortCount(count: number): string {
-  if (count < 1000) return String(count);
-  const [value, unit] = count < 1e6 ? [count / 1000, 'k'] : [count / 1e6, 'M'];
-  return `${value < 10 ? Math.floor(value * 10) / 10 : Math.floor(value)}${unit}`;
-}
 
 export function ClusterBubble({ count }: { count: number }) {
   const { colors } = useTheme();
