@@ -1,6 +1,7 @@
 import { regionById } from '@tidyround/core/regions';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
+import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
 import { LinkRow } from '../components/common/LinkRow';
@@ -81,6 +82,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         variant="dangerLink"
         onPress={() => navigation.navigate('DeleteAccount')}
       />
+      <AppText variant="caption" centred>
+        Regions from Natural Earth. Cities from GeoNames (CC BY 4.0).
+      </AppText>
     </Screen>
   );
 }
