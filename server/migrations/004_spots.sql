@@ -60,7 +60,7 @@ CREATE TABLE updates (
 CREATE INDEX updates_in_history ON updates (spot_id, observed_at, arrival);
 CREATE INDEX updates_with_photos ON updates (spot_id, observed_at, arrival)
   WHERE photo_key IS NOT NULL;
-CREATE INDEX updates_by_visitor ON updates (spot_id, author_id);
+CREATE INDEX updates_by_visitor ON updates (author_id, spot_id);
 CREATE INDEX updates_by_author ON updates (author_id, created_at, arrival);
 CREATE INDEX updates_that_scored ON updates (author_id, created_at) WHERE points_awarded > 0;
 CREATE UNIQUE INDEX updates_by_photo ON updates (photo_key) WHERE photo_key IS NOT NULL;
@@ -79,26 +79,32 @@ CREATE TABLE saved_spots (
 CREATE INDEX saved_spots_by_spot ON saved_spots (spot_id);
 
 -- Counters of what is in public view, changed in the same transaction as the spot.
+-- A writer holds its rows until its commit is on disk. So that a city's writers do not all queue
+-- for one row, each counter is spread over a few slots, which reads add up.
 
 CREATE TABLE region_totals (
-  region_id text PRIMARY KEY REFERENCES regions,
+  region_id text NOT NULL REFERENCES regions,
+  slot int NOT NULL,
   spot_count int NOT NULL,
   open_count int NOT NULL,
   clear_count int NOT NULL,
-  littered_s bigint NOT NULL
+  littered_s bigint NOT NULL,
+  PRIMARY KEY (region_id, slot)
 ) WITH (fillfactor = 50);
 
 CREATE TABLE region_months (
   region_id text NOT NULL REFERENCES regions,
   month text NOT NULL,
+  slot int NOT NULL,
   reports int NOT NULL,
-  PRIMARY KEY (region_id, month)
+  PRIMARY KEY (region_id, month, slot)
 ) WITH (fillfactor = 50);
 
 CREATE TABLE map_cells (
   level int NOT NULL,
   y int NOT NULL,
   x int NOT NULL,
+  slot int NOT NULL,
   spot_count int NOT NULL,
   open_count int NOT NULL,
   -- In millionths of a degree: whole numbers, so that adding and taking away never drifts.
@@ -106,7 +112,7 @@ CREATE TABLE map_cells (
   lng_sum bigint NOT NULL,
   -- The XOR of its spots' ids, which is the spot's own id when there is just one.
   ids bit(128) NOT NULL,
-  PRIMARY KEY (level, y, x)
+  PRIMARY KEY (level, y, x, slot)
 ) WITH (fillfactor = 85);
 
 -- Adds one spot's changes to the counters. Every transaction locks them last and in this order:
@@ -116,7 +122,7 @@ RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO map_cells AS cell
   SELECT * FROM json_populate_recordset(NULL::map_cells, cells) ORDER BY level DESC
-  ON CONFLICT (level, y, x) DO UPDATE
+  ON CONFLICT (level, y, x, slot) DO UPDATE
     SET spot_count = cell.spot_count + excluded.spot_count,
         open_count = cell.open_count + excluded.open_count,
         lat_sum = cell.lat_sum + excluded.lat_sum,
@@ -125,7 +131,7 @@ BEGIN
 
   INSERT INTO region_totals AS total
   SELECT * FROM json_populate_recordset(NULL::region_totals, totals)
-  ON CONFLICT (region_id) DO UPDATE
+  ON CONFLICT (region_id, slot) DO UPDATE
     SET spot_count = total.spot_count + excluded.spot_count,
         open_count = total.open_count + excluded.open_count,
         clear_count = total.clear_count + excluded.clear_count,
@@ -133,5 +139,5 @@ BEGIN
 
   INSERT INTO region_months AS total
   SELECT * FROM json_populate_recordset(NULL::region_months, months) ORDER BY month
-  ON CONFLICT (region_id, month) DO UPDATE SET reports = total.reports + excluded.reports;
+  ON CONFLICT (region_id, month, slot) DO UPDATE SET reports = total.reports + excluded.reports;
 END $$;

@@ -106,7 +106,11 @@ async function storedCells() {
     `SELECT coalesce(json_object_agg(concat_ws(' ', level, y, x), json_build_array(
        spot_count, open_count, lat_sum, lng_sum,
        (SELECT id FROM spots WHERE ('x' || replace(id::text, '-', ''))::bit(128) = ids))), '{}') AS cells
-     FROM map_cells WHERE (spot_count, open_count, lat_sum, lng_sum, bit_count(ids)) <> (0, 0, 0, 0, 0)`,
+     FROM (
+       SELECT level, y, x, sum(spot_count) AS spot_count, sum(open_count) AS open_count,
+         sum(lat_sum) AS lat_sum, sum(lng_sum) AS lng_sum, bit_xor(ids) AS ids
+       FROM map_cells GROUP BY 1, 2, 3) cell
+     WHERE (spot_count, open_count, lat_sum, lng_sum, bit_count(ids)) <> (0, 0, 0, 0, 0)`,
   );
   return rows[0].cells;
 }

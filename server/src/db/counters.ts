@@ -6,6 +6,8 @@ import { rowsOf } from './statement';
 
 /** A cell sums positions in these parts of a degree. */
 export const PARTS_PER_DEGREE = 1e6;
+/** The last byte of a spot's id chooses the slot in which it is counted. */
+export const SLOTS = 4;
 
 /** A spot on one side of a change, with those of its visible updates that the change may touch. */
 export interface Counted {
@@ -69,9 +71,10 @@ export async function moveCounters(tx: Queryable, before: Counted, after: Counte
     Object.values(totals).some(Boolean) ? [{ region_id: spot.region_id, ...totals }] : [],
     changeInMonths(before, after),
   ];
+  const slot = parseInt(spot.id.slice(-2), 16) % SLOTS;
   await rowsOf(
     tx,
     'SELECT add_to_counters($1, $2, $3)',
-    changes.map(rows => JSON.stringify(rows)),
+    changes.map(rows => JSON.stringify(rows.map(row => ({ slot, ...row })))),
   );
 }

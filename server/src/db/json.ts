@@ -6,8 +6,12 @@ export interface JsonRow {
   json: string;
 }
 
+export function jsonObject(columns: string): string {
+  return `(SELECT row_to_json(item) FROM (SELECT ${columns}) item)`;
+}
+
 export function jsonRow(columns: string): string {
-  return `(SELECT row_to_json(item)::text FROM (SELECT ${columns}) item) AS json`;
+  return `${jsonObject(columns)}::text AS json`;
 }
 
 export function isoTime(column: string): string {

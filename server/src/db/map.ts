@@ -63,7 +63,11 @@ export async function readCells(db: Queryable, bounds: Bounds, window: CellWindo
        ) AS json,
        coalesce(sum(c.spot_count), 0) AS spot_count,
        coalesce(max(c.spot_count), 0) > 1 AS has_clusters
-     FROM (${parts.join(' UNION ALL ')}) c`,
+     FROM (
+       SELECT sum(spot_count)::int AS spot_count, sum(open_count) AS open_count,
+         sum(lat_sum)::bigint AS lat_sum, sum(lng_sum)::bigint AS lng_sum, bit_xor(ids) AS ids
+       FROM (${parts.join(' UNION ALL ')}) slots GROUP BY y, x
+     ) c`,
     values,
   );
   return onlyRow({ rows });

@@ -1,5 +1,5 @@
-import { type Spot, type SpotDetail, type SpotSummary, spotSummarySchema } from '@tidyround/core';
-import { isoTime } from './json';
+import { type SpotDetail, spotSummarySchema } from '@tidyround/core';
+import { isoTime, jsonObject } from './json';
 import type { Queryable } from './pool';
 import { rowsOf } from './statement';
 import { spotVisibleTo, type Viewer, viewerValues } from './visibility';
@@ -30,26 +30,21 @@ export interface SpotView extends Pick<SpotDetail, 'spot' | 'summary' | 'saved' 
   allowed: boolean;
 }
 
+const SUMMARY_COLUMNS = SUMMARY_FIELDS.map(field =>
+  field === 'photo_at' ? `${isoTime(field)} AS ${field}` : field,
+).join();
+
+const SPOT_VIEW = `
+  SELECT ${jsonObject(SPOT_COLUMNS)} AS spot, ${jsonObject(SUMMARY_COLUMNS)} AS summary,
+    ${savedBy('$1')} AS saved, ${visitedBy('$1', '$3')} AS visited,
+    ${spotVisibleTo('$1', '$2')} AS allowed
+  FROM spots s WHERE s.id = $3`;
+
 export async function viewSpot(
   db: Queryable,
   viewer: Viewer,
   id: string,
 ): Promise<SpotView | undefined> {
-  const [row] = await rowsOf<Spot & SpotSummary & Omit<SpotView, 'spot' | 'summary'>>(
-    db,
-    `SELECT ${SPOT_COLUMNS}, ${SUMMARY_FIELDS}, ${savedBy('$1')} AS saved,
-       ${visitedBy('$1', '$3')} AS visited, ${spotVisibleTo('$1', '$2')} AS allowed
-     FROM spots s WHERE s.id = $3`,
-    [...viewerValues(viewer), id],
-  );
-  if (!row) return undefined;
-  const { saved, visited, allowed, photo_at, periods, ...rest } = row;
-  const { visitor_count, clear_count, littered_s, return_count, clear_s, ...spot } = rest;
-  return {
-    spot,
-    summary: { visitor_count, clear_count, littered_s, return_count, clear_s, photo_at, periods },
-    saved,
-    visited,
-    allowed,
-  };
+  const [view] = await rowsOf<SpotView>(db, SPOT_VIEW, [...viewerValues(viewer), id]);
+  return view;
 }

@@ -10,15 +10,19 @@ interface RegionCounts {
   reports: Record<string, number> | null;
 }
 
+const TOTALS = ['spot_count', 'open_count', 'clear_count', 'littered_s'].map(
+  column => `coalesce(sum(${column}), 0)::bigint AS ${column}`,
+);
+
 /** Undefined when there is no such region. */
 export async function readRegionCounts(db: Queryable, regionId: string, months: string[]) {
   const [counts] = await rowsOf<RegionCounts>(
     db,
-    `SELECT coalesce(spot_count, 0) AS spot_count, coalesce(open_count, 0) AS open_count,
-       coalesce(clear_count, 0) AS clear_count, coalesce(littered_s, 0) AS littered_s,
-       (SELECT json_object_agg(month, reports) FROM region_months
-        WHERE region_id = $1 AND month = ANY ($2)) AS reports
-     FROM regions LEFT JOIN region_totals ON region_id = id WHERE id = $1`,
+    `SELECT ${TOTALS},
+       (SELECT json_object_agg(month, reports) FROM (
+          SELECT month, sum(reports) AS reports FROM region_months
+          WHERE region_id = $1 AND month = ANY ($2) GROUP BY month) months) AS reports
+     FROM regions LEFT JOIN region_totals ON region_id = id WHERE id = $1 GROUP BY id`,
     [regionId, months],
   );
   return counts;
