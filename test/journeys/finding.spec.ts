@@ -1,6 +1,6 @@
 import { DAY_MS, MAX_MAP_ITEMS, MINUTE_MS, movedBy, PAGE_SIZE } from '@tidyround/core';
 import { bodyOf, expect, LONDON, test, type Phone } from '../support';
-import { entries } from '../support/history';
+import { entries, statusButton } from '../support/history';
 
 const PARIS = { lat: 48.8566, lng: 2.3522 };
 
@@ -30,7 +30,7 @@ test('the map previews a spot, parts two on one point, and follows the region an
   // Fails if the sheet covers the pin.
   await greyPin.click({ trial: true });
   await phone.tap('Add update');
-  await page.getByRole('radio', { name: 'No change' }).click();
+  await statusButton(phone, 'No change').click();
   await phone.tap('Send update');
   await expect(entries(phone)).toHaveCount(2);
   await phone.tap('Back');
@@ -140,15 +140,14 @@ test('Saved lists the longest unchecked first, with its days, and an update send
   const newer = await placed(ann, PARIS, { text: 'Corks along the quay' });
   await server.passTime(3 * DAY_MS);
   await phone.open({ as: ann });
-  const openTab = (name: string) => page.getByRole('tab', { name }).click();
   const isAbove = async (upper: string, lower: string) =>
     (await phone.text(upper).boundingBox()).y < (await phone.text(lower).boundingBox()).y;
 
-  await openTab('Saved');
+  await phone.openTab('Saved');
   await expect(phone.text('Save spots to revisit them.')).toBeVisible();
-  await openTab('Home');
+  await phone.openTab('Home');
   for (const spot of [older, newer]) await ann.send('PUT', `/saved/${spot.id}`);
-  await openTab('Saved');
+  await phone.openTab('Saved');
   await expect
     .poll(() => isAbove('12 days since last update', '3 days since last update'))
     .toBe(true);

@@ -1,4 +1,4 @@
-import { metresBetween, movedBy } from '@tidyround/core';
+import { metresBetween, MINUTE_MS, movedBy } from '@tidyround/core';
 import { expect, LONDON, test } from '../support';
 import { entries } from '../support/history';
 import {
@@ -80,7 +80,7 @@ test('an unfinished report outlasts a killed app, at its own place, until it is 
   await phone.restart();
 
   await phone.tap('New spot');
-  await expect(phone.text('Your draft, 400 m from here')).toBeVisible();
+  await expect(phone.text('This draft is 400 m from you')).toBeVisible();
   await phone.tap('Continue');
   await expect(descriptionOn(phone)).toHaveValue('Cans by the bus stop');
   await expect(phone.text('Photo attached')).toBeVisible();
@@ -128,6 +128,7 @@ test('manual mode does the whole job with no location prompt and no map', async 
   await phone.tap('Back');
   await expect(phone.button('Cleared, Cans by the bus stop')).toBeVisible();
 
+  await server.passTime(MINUTE_MS);
   await phone.tap('New spot');
   await expect(coordinatesOn(phone)).toHaveValue('');
   await coordinatesOn(phone).fill('51°30′26.9″N 0°07′40.1″W');
@@ -136,7 +137,7 @@ test('manual mode does the whole job with no location prompt and no map', async 
   await phone.tap('Send update');
   await expect(entries(phone)).toHaveCount(3);
   await phone.tap('Back');
-  await page.getByRole('tab', { name: 'Saved' }).click();
+  await phone.openTab('Saved');
   await expect(phone.button('Has trash, Cans by the bus stop')).toBeVisible();
 
   expect(await histories(server)).toEqual([['Cans by the bus stop', '', '']]);

@@ -61,13 +61,13 @@ export function DetailsStep({ flow }: { flow: NewSpotFlow }) {
         onChangeText={text => flow.change({ text })}
       />
       <PhotoField value={draft.photo} check={photoCheck} />
+      {!isSuspended && (
+        <AwardLine kind="initial" spotId={draft.id} hasPhoto={draft.photo !== null} />
+      )}
       <Card>
         <StatusBadge status="has_trash" />
         <PlaceFacts flow={flow} />
       </Card>
-      {!isSuspended && (
-        <AwardLine kind="initial" spotId={draft.id} hasPhoto={draft.photo !== null} />
-      )}
     </Screen>
   );
 }

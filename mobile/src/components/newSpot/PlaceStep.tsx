@@ -34,6 +34,11 @@ export function PlaceStep({ flow, around }: { flow: NewSpotFlow; around?: Point 
   return (
     <Screen
       title="New spot"
+      actions={
+        flow.resumed && (
+          <Button compact variant="link" label="Start over" onPress={flow.startOver} />
+        )
+      }
       scroll={false}
       footer={
         check.matches.length > 0 ? (
@@ -54,9 +59,16 @@ export function PlaceStep({ flow, around }: { flow: NewSpotFlow; around?: Point 
         <LocationRefusedBanner />
         <DraftBanner flow={flow} />
         {!onMap && (
-          <CoordinatesField key={flow.draft.id} initial={place?.point} onChange={flow.pin.moveTo} />
+          <>
+            <AppText variant="heading">Where is the litter?</AppText>
+            <CoordinatesField
+              key={flow.draft.id}
+              initial={place?.point}
+              onChange={flow.pin.moveTo}
+            />
+            <PlaceFacts flow={flow} />
+          </>
         )}
-        {!onMap && <PlaceFacts flow={flow} />}
         <PlaceWarning flow={flow} />
         <CandidateList title={MATCH_QUESTION} candidates={check.matches} {...joining} />
         <CandidateList quiet title="Also nearby" candidates={check.alsoNearby} {...joining} />
@@ -67,7 +79,7 @@ export function PlaceStep({ flow, around }: { flow: NewSpotFlow; around?: Point 
         {isUsable && <CheckStatus check={check} />}
         {onMap && place && (
           <AppText variant="secondary" centred>
-            To move the pin, tap the map or hold and drag it.
+            Tap the map or drag the pin to move it.
           </AppText>
         )}
         <Button

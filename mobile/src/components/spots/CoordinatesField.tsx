@@ -19,8 +19,8 @@ export function CoordinatesField({ initial, onChange }: CoordinatesFieldProps) {
   return (
     <Field
       label="Coordinates"
-      placeholder="51.5074, -0.1278"
-      hint={point ? undefined : 'Type latitude and longitude, or paste them or a maps link.'}
+      placeholder="e.g. 51.5074, -0.1278"
+      hint={point ? undefined : 'Latitude and longitude, or a maps link'}
       error={isAtRest && text.trim() ? problem : undefined}
       value={text}
       onChangeText={typed => {
