@@ -34,6 +34,7 @@ describe('Nearby', () => {
     ['', 5000],
     ['&r=3000', 3000],
     ['&r=25', 25],
+    ['&r=1e-320', 0],
   ])('lists what PostGIS finds, in its order and at its distances (%s)', async (query, radiusM) => {
     expect(await allPages(bob, NEAR + query)).toMatchObject(await byGeography(radiusM));
   });

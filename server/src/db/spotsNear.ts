@@ -10,6 +10,7 @@ import { PAGE_LIMIT, parameters, rowsOf } from './statement';
 
 /** A little less than a degree of latitude anywhere, so that a box is never too small. */
 const METRES_PER_DEGREE = 110_500;
+const ROUNDING_MARGIN_M = 0.001;
 /** A circle this small holds few enough spots to measure them all. */
 const SMALL_RADIUS_M = 200;
 
@@ -47,11 +48,11 @@ export function listSpotsNear(db: Queryable, search: NearSearch): Promise<NearRo
     WHERE ${wanted} AND point(s.lng, s.lat) <@ (
       SELECT box(point(${lng} - m * $4, $1 - m / ${METRES_PER_DEGREE}),
                  point(${lng} + m * $4, $1 + m / ${METRES_PER_DEGREE}))
-      FROM (SELECT ${metres}::float8 AS m) box_size)`;
+      FROM (SELECT ${metres}::float8 + ${ROUNDING_MARGIN_M} AS m) box_size)`;
 
   // Any page's worth of spots bounds how far the nearest page can reach.
   const reach = `SELECT CASE WHEN count(*) < ${PAGE_LIMIT} THEN $3
-      ELSE least(max(distance_m) + 0.001, $3) END
+      ELSE least(max(distance_m), $3) END
     FROM (${inBox('$2', '$3')}
       ORDER BY point(s.lng, s.lat) <-> point($2, $1) LIMIT ${PAGE_LIMIT}) roughly_nearest`;
   const metres = all || radiusM <= SMALL_RADIUS_M ? '$3' : '(TABLE reach)';
