@@ -1,9 +1,8 @@
-import type { Activity, GuildMonth, GuildPreview, MyGuild } from '@tidyround/core';
+import type { GuildMonth, GuildPreview, MyGuild } from '@tidyround/core';
+import { isoTime, jsonRow } from './json';
 import { onlyRow, type Queryable } from './pool';
 import { PAGE_LIMIT, parameters, rowsOf } from './statement';
-import { ACTIVITY_COLUMNS, type ArrivalKey, type Arrived, UPDATE_JOINS } from './updateReads';
-
-const isoTime = (column: string) => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+import { ACTIVITY_COLUMNS, type ArrivalKey, type ArrivalRow, UPDATE_JOINS } from './updateReads';
 
 export async function findMyGuild(db: Queryable, userId: string, month: string): Promise<MyGuild> {
   const rows = await rowsOf<MyGuild>(
@@ -81,11 +80,11 @@ export function findGuildActivity(
   db: Queryable,
   userId: string,
   after?: ArrivalKey,
-): Promise<Arrived<Activity>[]> {
+): Promise<ArrivalRow[]> {
   const { values, bind } = parameters(userId);
   return rowsOf(
     db,
-    `SELECT ${ACTIVITY_COLUMNS}, page.arrival
+    `SELECT ${jsonRow(ACTIVITY_COLUMNS)}, page.earned_at AS time, page.arrival
      FROM (
        SELECT update_id, earned_at, arrival FROM points_entries e
        WHERE guild_id = (SELECT guild_id FROM guild_members WHERE user_id = $1) AND counts

@@ -13,6 +13,7 @@ import {
 import * as membership from '../services/guildMembership';
 import * as ownership from '../services/guildOwnership';
 import * as views from '../services/guildViews';
+import { jsonText } from './answers';
 import { route } from './route';
 
 export const guildRoutes = [
@@ -72,7 +73,8 @@ export const guildRoutes = [
     query: pageQuery,
     reply: activityPage,
     refusals: { 404: ['not_in_guild'] },
-    handle: ({ context, user, query }) => views.listGuildActivity(context, user.id, query.cursor),
+    handle: ({ context, user, query }) =>
+      views.listGuildActivity(context, user.id, query.cursor).then(jsonText),
   }),
   route({
     method: 'patch',

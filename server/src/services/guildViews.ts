@@ -1,5 +1,4 @@
 import {
-  type ActivityPage,
   type GuildMonth,
   type GuildReply,
   monthOf,
@@ -12,7 +11,7 @@ import { findGuildActivity, findGuildMonth, findMyGuild } from '../db/guildReads
 import { isInGuild } from '../db/guilds';
 import type { Queryable } from '../db/pool';
 import { Refusal } from '../errors';
-import { readUpdatePage } from './paging';
+import { BY_ARRIVAL, pageJson, readPage } from './paging';
 import { guildStanding } from './rankings';
 
 export class NotInGuild extends Refusal {
@@ -57,10 +56,8 @@ export async function listGuildActivity(
   { db }: Context,
   userId: string,
   cursor?: string,
-): Promise<ActivityPage> {
-  const page = await readUpdatePage(cursor, 'created_at', after =>
-    findGuildActivity(db, userId, after),
-  );
-  if (page.updates.length === 0 && !(await isInGuild(db, userId))) throw new NotInGuild();
-  return page;
+): Promise<string> {
+  const page = await readPage(cursor, BY_ARRIVAL, after => findGuildActivity(db, userId, after));
+  if (page.rows.length === 0 && !(await isInGuild(db, userId))) throw new NotInGuild();
+  return pageJson('updates', page);
 }
