@@ -35,7 +35,6 @@ export const ACTIVITY_COLUMNS = activityColumns('s.visible');
 export const UPDATE_JOINS = 'JOIN spots s ON s.id = u.spot_id';
 
 /** Lists of updates run by a time, and then by arrival. */
-export type Arrived<Row> = Row & { arrival: number };
 export type ArrivalRow = JsonRow & { time: string; arrival: number };
 export type ArrivalKey = [time: string, arrival: number];
 

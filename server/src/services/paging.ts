@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@tidyround/core';
 import { z } from 'zod';
 import type { JsonRow } from '../db/json';
-import type { ArrivalKey, ArrivalRow, Arrived } from '../db/updateReads';
+import type { ArrivalKey, ArrivalRow } from '../db/updateReads';
 import { InvalidRequest } from '../errors';
 
 /** A time in a cursor. PostgreSQL has no year 0. */
@@ -46,27 +46,8 @@ export function pageJson(name: string, { rows, next_cursor }: Page<JsonRow>, bes
   return `{"${name}":[${rows.map(row => row.json).join()}],${rest.slice(1)}`;
 }
 
-const arrivalKey = z.tuple([cursorTime, z.int()]);
-
 /** The order of every list of updates. */
 export const BY_ARRIVAL = {
-  keySchema: arrivalKey,
+  keySchema: z.tuple([cursorTime, z.int()]),
   keyOf: (row: ArrivalRow): ArrivalKey => [row.time, row.arrival],
 };
-
-/** One page of updates that are ordered by `time`, and then by arrival. */
-export async function readUpdatePage<Time extends string, Row extends Record<Time, string>>(
-  cursor: string | undefined,
-  time: Time,
-  read: (after?: ArrivalKey) => Promise<Arrived<Row>[]>,
-): Promise<{ updates: Row[]; next_cursor: string | null }> {
-  const { rows, next_cursor } = await readPage(
-    cursor,
-    { keySchema: arrivalKey, keyOf: (row): ArrivalKey => [row[time], row.arrival] },
-    read,
-  );
-  return {
-    updates: rows.map(row => Object.assign<Row, object>(row, { arrival: undefined })),
-    next_cursor,
-  };
-}
