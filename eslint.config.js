@@ -60,7 +60,10 @@ module.exports = [
     },
   },
   // There is no React here, and a test's useServer() is no hook.
-  { files: ['server/**', 'test/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['server/**', 'test/**', 'bench/**', 'mobile/test/offline/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
   forbid('core/src/**/*.ts', standIns, serverCode, phoneCode, nodeCode),
   forbid('server/src/**/*.ts', onServer),
   forbid('server/src/routes/**/*.ts', onServer, layers('db', 'A route calls a service.')),

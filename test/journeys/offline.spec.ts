@@ -18,7 +18,6 @@ async function queueSpot(phone: Phone, { lat, lng }, text: string) {
 test('Acceptance 10: an update made in airplane mode waits, outlasts a restart and posts once', async ({
   server,
   phone,
-  page,
 }) => {
   const [ann, bob] = [await server.signUp('ann'), await server.signUp('bob')];
   const { spot } = (await bob.place()).body;

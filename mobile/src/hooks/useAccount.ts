@@ -2,7 +2,7 @@ import type { CodeRequest, VerifyRequest } from '@tidyround/core';
 import { useMemo } from 'react';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { createProfile, requestCode, verifyCode } from '../store/signIn';
-import { forgetAccount, signOut } from '../store/signOut';
+import { signOut } from '../store/signOut';
 import type { AppState } from '../store/types';
 
 export type AccountStage = 'signed_out' | 'needs_username' | 'needs_setup' | 'ready';
@@ -24,8 +24,6 @@ export function useAccount() {
       verifyCode: (request: VerifyRequest) => dispatch(verifyCode(request)),
       createProfile: (username: string) => dispatch(createProfile(username)),
       signOut: () => dispatch(signOut()),
-      /** Clears the phone once the server has deleted the account. */
-      forgetAccount: () => dispatch(forgetAccount()),
     }),
     [dispatch],
   );

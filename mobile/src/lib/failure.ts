@@ -50,3 +50,8 @@ export function toFailure(caught: unknown): ApiFailure {
     ? caught
     : localFailure('unexpected', 'Something went wrong. Try again.');
 }
+
+/** A `catch` handler for which a 404 is no failure. */
+export function unlessGone(caught: unknown): undefined {
+  if (toFailure(caught).status !== GONE.status) throw caught;
+}

@@ -1,5 +1,5 @@
 import type { ActivityPage, DeletionEffects, ScoringReply, UpdateReply } from '@tidyround/core';
-import { api, CONTRIBUTION_TAGS, withAskedAt, type Asked } from './api';
+import { api, withAskedAt, type Asked } from './api';
 import { pagedQuery } from './paging';
 
 export const updatesApi = api.injectEndpoints({
@@ -19,14 +19,6 @@ export const updatesApi = api.injectEndpoints({
     }),
     deletionEffects: build.query<DeletionEffects, string>({
       query: id => ({ url: `/updates/${id}/deletion` }),
-    }),
-    editUpdate: build.mutation<UpdateReply, { id: string; text: string }>({
-      query: ({ id, text }) => ({ method: 'patch', url: `/updates/${id}`, data: { text } }),
-      invalidatesTags: CONTRIBUTION_TAGS,
-    }),
-    deleteUpdate: build.mutation<void, string>({
-      query: id => ({ method: 'delete', url: `/updates/${id}` }),
-      invalidatesTags: CONTRIBUTION_TAGS,
     }),
   }),
 });

@@ -1,11 +1,11 @@
 import type { Point, ReportedStatus } from '@tidyround/core';
-import { localFailure, toFailure } from '../lib/failure';
-import { updatesApi } from '../lib/updates';
+import { localFailure } from '../lib/failure';
 import type { Thunk } from '../store/types';
-import { spotGone, updateDeleted, updateEdited } from './cache';
+import { spotGone } from './cache';
 import { isRefusedEdit, WAITING, type OutboxItem, type Place } from './item';
 import { dependantsOf, followSpot, selectItems, selectQueue, wasQueued } from './outbox';
 import { changeOutbox, type OutboxWriter } from './outboxStorage';
+import { deletePosted, editPosted } from './posted';
 
 interface Report {
   /** Queueing an id again changes nothing. */
@@ -118,13 +118,10 @@ export function edit(id: string, { text, ...rest }: ItemChanges): Thunk {
     };
   }
 
-  return async (dispatch, _, { stamp }) => {
+  return async dispatch => {
     if (await dispatch(requeue(id, changesTo))) return;
     if (!isTextOnly) throw ONLY_TEXT;
-    if (text === undefined) return;
-    const request = updatesApi.endpoints.editUpdate.initiate({ id, text }, { track: false });
-    const { update } = await dispatch(request).unwrap();
-    dispatch(updateEdited({ update, at: stamp() }));
+    if (text !== undefined) await dispatch(editPosted(id, text));
   };
 }
 
@@ -148,10 +145,6 @@ export function discard(id: string): Thunk {
         return true;
       }),
     );
-    if (wasPending) return;
-    const request = updatesApi.endpoints.deleteUpdate.initiate(id, { track: false });
-    const { error } = await dispatch(request);
-    if (error && toFailure(error).status !== 404) throw toFailure(error);
-    dispatch(updateDeleted({ id, at: stamp() }));
+    if (!wasPending) await dispatch(deletePosted(id));
   };
 }

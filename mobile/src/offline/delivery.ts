@@ -2,7 +2,6 @@ import {
   MINUTE_MS,
   postedReply,
   secondsBetween,
-  updateReply,
   uploadReply,
   type PostedReply,
   type Update,
@@ -10,11 +9,11 @@ import {
 import { REQUEST_TIMEOUT_MS, type ApiRequest } from '../lib/client';
 import { localFailure, toFailure } from '../lib/failure';
 import type { JobTools } from '../store/jobs';
-import { updateDeleted, updateEdited } from './cache';
 import type { OutboxItem } from './item';
 import { reportLanded, selectItems } from './outbox';
 import { noteInOutbox, noteOnItem, type OutboxWriter } from './outboxStorage';
 import { cacheOwnPhoto } from './photos';
+import { deletePosted, editPosted } from './posted';
 
 const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
@@ -111,20 +110,14 @@ async function settle(outbox: OutboxWriter, update: Update) {
   await (isBehind ? outbox.put(item) : outbox.remove(item));
 }
 
-async function amend(tools: JobTools, { id, text }: OutboxItem) {
-  const request = { method: 'patch', url: `/updates/${id}`, data: { text } };
-  const { update } = updateReply.parse(await send(tools, request));
-  tools.dispatch(updateEdited({ update, at: tools.stamp() }));
-  await tools.dispatch(noteInOutbox(outbox => settle(outbox, update)));
+async function amend({ dispatch }: JobTools, { id, text }: OutboxItem) {
+  const update = await dispatch(editPosted(id, text));
+  await dispatch(noteInOutbox(outbox => settle(outbox, update)));
 }
 
-/** After a 404 the server still refuses the id, so a request that arrives late cannot post it. */
-async function withdraw(tools: JobTools, item: OutboxItem) {
-  await send(tools, { method: 'delete', url: `/updates/${item.id}` }).catch(caught => {
-    if (toFailure(caught).status !== 404) throw caught;
-  });
-  tools.dispatch(updateDeleted({ id: item.id, at: tools.stamp() }));
-  await tools.dispatch(noteInOutbox(outbox => outbox.remove(item)));
+async function withdraw({ dispatch }: JobTools, item: OutboxItem) {
+  await dispatch(deletePosted(item.id));
+  await dispatch(noteInOutbox(outbox => outbox.remove(item)));
 }
 
 /** Makes the one request that `item` needs next. The app may stop at any point in it. */

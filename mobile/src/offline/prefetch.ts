@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, type Spot, type SpotDetail, type SpotPage } from '@tidyround/core';
 import type { Asked } from '../lib/api';
-import { toFailure } from '../lib/failure';
+import { unlessGone } from '../lib/failure';
 import { pageRequest } from '../lib/paging';
 import { listRequest, type SpotSource } from '../lib/spots';
 import { oneAtATime } from '../lib/turns';
@@ -15,10 +15,6 @@ import { loadPhoto } from './photos';
 /** How much is kept of the saved spots, and again of the region. */
 const DEPTH = { pages: 4, histories: 25, thumbnails: 50, photosPerHistory: 3 };
 const EVERY_MS = 15 * MINUTE_MS;
-
-function unlessGone(caught: unknown): undefined {
-  if (toFailure(caught).status !== 404) throw caught;
-}
 
 async function fetchList({ client, dispatch, stamp, signal }: JobTools, source: SpotSource) {
   const pages: (SpotPage & Asked)[] = [];

@@ -1,5 +1,4 @@
 import { HOUR_MS } from '@tidyround/core';
-import { api, CONTRIBUTION_TAGS } from '../lib/api';
 import { OFFLINE, SIGNED_OUT, toFailure, type ApiFailure } from '../lib/failure';
 import { oneAtATime } from '../lib/turns';
 import { selectReachable } from '../store/connection';
@@ -9,6 +8,7 @@ import { advance, PHOTO_MISSING } from './delivery';
 import type { OutboxItem } from './item';
 import { selectItems, selectSendable } from './outbox';
 import { noteOnItem } from './outboxStorage';
+import { contributionsChanged } from './posted';
 
 /** The wait before each retry. One more failure makes a draft. */
 export const RETRY_DELAYS_MS = [2_000, 15_000, 60_000];
@@ -93,7 +93,7 @@ export const sendOutbox: Job = tools => {
         await recover(item, toFailure(caught)).catch(() => rest(EVERY_ITEM, PAUSE_MS));
       }
     }
-    if (!signal.aborted) dispatch(api.util.invalidateTags([...CONTRIBUTION_TAGS]));
+    if (!signal.aborted) dispatch(contributionsChanged());
   });
 
   tools.watch(state => selectReachable(state) && state.outbox, sendAll);

@@ -143,6 +143,23 @@ test('a spot that the server no longer shows leaves its history, the list and th
   );
 });
 
+test("after an update is deleted, the server's new account of the spot replaces the old", async () => {
+  const spot = sampleSpot();
+  const clearUp = sampleUpdate(spot, { id: ID, kind: 'revisit', status_reported: 'cleared' });
+  const updates = [clearUp, sampleUpdate(spot)];
+  const { result } = await renderAppHook(() => useEverywhere(spot.id), {
+    replies: {
+      [`GET /spots/${spot.id}`]: () => sampleDetail(spot, [...updates]),
+      [`DELETE /updates/${ID}`]: () => updates.shift(),
+    },
+  });
+  await waitFor(() => expect(result.current.history.data?.summary.clear_count).toBe(1));
+
+  await act(() => result.current.outbox.discard(ID));
+
+  await waitFor(() => expect(result.current.history.data.summary.clear_count).toBe(0));
+});
+
 test('Retry during a slow call asks again instead of waiting', async () => {
   const spot = sampleSpot();
   const name = `GET /spots/${spot.id}`;

@@ -97,15 +97,15 @@ function volunteer(phone: Phone, email: string, firstSpot) {
   }
 
   /** If the app dies before it confirms, the person opens it and does the same again. */
-  async function insist(act: () => Promise<unknown>) {
+  async function insist(attempt: () => Promise<unknown>) {
     await reopenApp();
     const done = new AbortController();
     const killed = once(phone.life(), 'abort', { signal: done.signal }).then(
       () => true,
       () => {},
     );
-    const wasKilled = await Promise.race([killed, act().then(() => done.abort())]);
-    if (wasKilled) await insist(act);
+    const wasKilled = await Promise.race([killed, attempt().then(() => done.abort())]);
+    if (wasKilled) await insist(attempt);
   }
 
   async function report() {
