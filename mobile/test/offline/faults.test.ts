@@ -98,7 +98,8 @@ function volunteer(phone: Phone, email: string, firstSpot) {
 
   /** If the app dies before it confirms, the person opens it and does the same again. */
   async function insist(attempt: () => Promise<unknown>) {
-    await reopenApp();
+    do await reopenApp();
+    while (phone.life().aborted);
     const done = new AbortController();
     const killed = once(phone.life(), 'abort', { signal: done.signal }).then(
       () => true,
