@@ -5,7 +5,7 @@ import {
   flag,
   flagByAll,
   queueOf,
-  signUpModerator,
+  sceneToFlag,
   theSpot,
   theUpdate,
   theUser,
@@ -15,11 +15,7 @@ const server = useServer();
 let ann, bob, mod, crowd, spot, update;
 
 beforeEach(async () => {
-  await server.reset();
-  [ann, bob, ...crowd] = await server.crowd(5);
-  mod = await signUpModerator(server);
-  ({ spot } = bodyOf(await ann.place(), 201));
-  ({ update } = bodyOf(await bob.revisit(spot.id, 'cleared'), 201));
+  ({ ann, bob, mod, crowd, spot, update } = await sceneToFlag(server));
 });
 
 const statusOf = async (user, path) => (await user.send('GET', path)).status;

@@ -4,7 +4,7 @@ import {
   flag,
   flagByAll,
   queueOf,
-  signUpModerator,
+  sceneToFlag,
   theSpot,
   theUpdate,
   theUser,
@@ -14,15 +14,7 @@ const server = useServer();
 let ann, bob, mod, crowd, spot, update;
 
 beforeEach(async () => {
-  await server.reset();
-  [ann, bob, ...crowd] = await server.crowd(5);
-  mod = await signUpModerator(server);
-  ({ spot } = bodyOf(await ann.place(), 201));
-  const { photo_key } = bodyOf(await bob.upload(), 201);
-  ({ update } = bodyOf(
-    await bob.revisit(spot.id, 'cleared', { text: 'All gone', photo_key }),
-    201,
-  ));
+  ({ ann, bob, mod, crowd, spot, update } = await sceneToFlag(server));
 });
 
 /** All that a hidden spot or update must be taken out of. */

@@ -1,10 +1,5 @@
-import {
-  type Flag,
-  type FlaggedTarget,
-  type FlagRequest,
-  type FlagTarget,
-  PRIVACY_REASONS,
-} from '@tidyround/core';
+import { type Flag, type FlagRequest, type FlagTarget, PRIVACY_REASONS } from '@tidyround/core';
+import { isoTime, type JsonRow } from './json';
 import {
   IS_TARGET,
   personIn,
@@ -14,7 +9,7 @@ import {
   targetValues,
 } from './moderationTargets';
 import { onlyRow, type Queryable } from './pool';
-import { PAGE_LIMIT } from './statement';
+import { PAGE_LIMIT, rowsOf } from './statement';
 
 const FLAG_COLUMNS = 'id, reason, note, created_at';
 
@@ -61,8 +56,9 @@ export async function closeFlags(
 export type QueuePlace = [canWait: boolean, firstArrival: number];
 
 /** The targets with open flags: privacy reasons first, then the oldest. */
-export async function listFlagged(db: Queryable, after: QueuePlace = [false, 0]) {
-  const { rows } = await db.query<{ place: QueuePlace; target: FlaggedTarget }>(
+export function listFlagged(db: Queryable, after: QueuePlace = [false, 0]) {
+  return rowsOf<JsonRow & { place: QueuePlace }>(
+    db,
     `WITH waiting AS (
        SELECT target_type, target_id, bool_and(reason <> ALL ($1)) AS can_wait, min(arrival) AS first
        FROM flags WHERE state = 'open' GROUP BY target_type, target_id
@@ -75,13 +71,12 @@ export async function listFlagged(db: Queryable, after: QueuePlace = [false, 0])
        'flags', (
          SELECT json_agg(json_build_object(
            'id', f.id, 'reason', reason, 'note', note, 'reporter', ${personIn('f.reporter_id')},
-           'created_at', to_char(f.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+           'created_at', ${isoTime('f.created_at')}
          ) ORDER BY f.arrival)
          FROM flags f
          WHERE (f.target_type, f.target_id) = (t.target_type, t.target_id) AND state = 'open'
-       )) AS target
+       ))::text AS json
      FROM t ${TARGET_JOINS} ORDER BY can_wait, first`,
     [PRIVACY_REASONS, ...after],
   );
-  return rows;
 }

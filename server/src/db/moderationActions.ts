@@ -1,4 +1,5 @@
 import type { FlagTarget, ModerationRequest, RecordedAction } from '@tidyround/core';
+import { isoTime, type JsonRow, jsonRow } from './json';
 import {
   IS_TARGET,
   personIn,
@@ -8,7 +9,7 @@ import {
   targetValues,
 } from './moderationTargets';
 import type { Queryable } from './pool';
-import { PAGE_LIMIT } from './statement';
+import { PAGE_LIMIT, rowsOf } from './statement';
 
 export async function recordAction(
   tx: Queryable,
@@ -33,16 +34,17 @@ export async function isHiddenByModerator(db: Queryable, target: FlagTarget): Pr
   return rows[0]?.action === 'hide';
 }
 
+const ACTION_COLUMNS = `t.id, t.target_type, t.target_id, t.action, ${PREVIEW} AS preview,
+  ${personIn('t.moderator_id')} AS moderator, ${isoTime('t.created_at')} AS created_at`;
+
 /** Newest first. */
-export async function listActions(db: Queryable, beforeId = Number.MAX_SAFE_INTEGER) {
-  const { rows } = await db.query<RecordedAction>(
-    `SELECT t.id, t.target_type, t.target_id, t.action, t.created_at,
-            ${personIn('t.moderator_id')} AS moderator, ${PREVIEW} AS preview
-     FROM moderation_actions t ${TARGET_JOINS}
+export function listActions(db: Queryable, beforeId = Number.MAX_SAFE_INTEGER) {
+  return rowsOf<JsonRow & { id: number }>(
+    db,
+    `SELECT t.id, ${jsonRow(ACTION_COLUMNS)} FROM moderation_actions t ${TARGET_JOINS}
      WHERE t.id < $1 ORDER BY t.id DESC LIMIT ${PAGE_LIMIT}`,
     [beforeId],
   );
-  return rows;
 }
 
 export async function saveSuspended(tx: Queryable, userId: string, suspended: boolean) {

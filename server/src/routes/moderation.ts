@@ -8,7 +8,7 @@ import {
 } from '@tidyround/core';
 import { raiseFlag } from '../services/flags';
 import { moderate, readActions, readFlagQueue } from '../services/moderation';
-import { withStatus } from './answers';
+import { jsonText, withStatus } from './answers';
 import { route } from './route';
 
 export const moderationRoutes = [
@@ -33,7 +33,7 @@ export const moderationRoutes = [
     access: 'moderator',
     query: pageQuery,
     reply: flagQueuePage,
-    handle: ({ context, query }) => readFlagQueue(context, query.cursor),
+    handle: ({ context, query }) => readFlagQueue(context, query.cursor).then(jsonText),
   }),
   route({
     method: 'get',
@@ -42,7 +42,7 @@ export const moderationRoutes = [
     access: 'moderator',
     query: pageQuery,
     reply: recordedActionPage,
-    handle: ({ context, query }) => readActions(context, query.cursor),
+    handle: ({ context, query }) => readActions(context, query.cursor).then(jsonText),
   }),
   route({
     method: 'post',

@@ -1,4 +1,4 @@
-import type { FlagQueuePage, ModerationRequest, RecordedActionPage } from '@tidyround/core';
+import type { ModerationRequest } from '@tidyround/core';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { closeFlags, listFlagged } from '../db/flags';
@@ -12,20 +12,20 @@ import { inTransaction, type Queryable } from '../db/pool';
 import type { Viewer } from '../db/visibility';
 import { Refusal } from '../errors';
 import { lockTarget, requireTarget, setTargetHidden, userTarget } from './moderationTargets';
-import { readPage } from './paging';
+import { pageJson, readPage } from './paging';
 
 const queuePlace = z.tuple([z.boolean(), z.int()]);
 
-export async function readFlagQueue({ db }: Context, cursor?: string): Promise<FlagQueuePage> {
+export async function readFlagQueue({ db }: Context, cursor?: string): Promise<string> {
   const read = listFlagged.bind(null, db);
   const page = await readPage(cursor, { keySchema: queuePlace, keyOf: row => row.place }, read);
-  return { targets: page.rows.map(row => row.target), next_cursor: page.next_cursor };
+  return pageJson('targets', page);
 }
 
-export async function readActions({ db }: Context, cursor?: string): Promise<RecordedActionPage> {
+export async function readActions({ db }: Context, cursor?: string): Promise<string> {
   const read = listActions.bind(null, db);
   const page = await readPage(cursor, { keySchema: z.int(), keyOf: row => row.id }, read);
-  return { actions: page.rows, next_cursor: page.next_cursor };
+  return pageJson('actions', page);
 }
 
 const isAboutPerson = ({ action }: ModerationRequest) =>

@@ -25,3 +25,13 @@ export async function signUpModerator(server: TestServer, username = 'mod') {
 
 export const queueOf = async (moderator: TestUser) =>
   (await moderator.get('/moderation/flags')).targets;
+
+/** An emptied server with Ann's spot, Bob's "cleared" update on it, a moderator and three others. */
+export async function sceneToFlag(server: TestServer) {
+  await server.reset();
+  const [ann, bob, ...crowd] = await server.crowd(5);
+  const { spot } = bodyOf(await ann.place(), 201);
+  const more = { text: 'All gone', ...bodyOf(await bob.upload(), 201) };
+  const { update } = bodyOf(await bob.revisit(spot.id, 'cleared', more), 201);
+  return { ann, bob, crowd, spot, update, mod: await signUpModerator(server) };
+}

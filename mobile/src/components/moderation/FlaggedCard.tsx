@@ -52,7 +52,7 @@ export function FlaggedCard({ target }: { target: FlaggedTarget }) {
           <AppText key={id} variant="secondary">{`${nameOf(reporter)}: “${note}”`}</AppText>
         ))}
       <TargetSummary target={target} />
-      {preview.photo_key && (
+      {preview.photo_key !== null && (
         <Photo
           photo={preview.photo_key}
           size="full"
@@ -62,7 +62,7 @@ export function FlaggedCard({ target }: { target: FlaggedTarget }) {
         />
       )}
       <Row>
-        {preview.spot_id && (
+        {preview.spot_id !== null && (
           <Button label="Hide" compact style={styles.share} {...buttonFor('hide')} />
         )}
         <Button
