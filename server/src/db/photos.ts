@@ -1,4 +1,5 @@
 import type { Queryable } from './pool';
+import { rowsOf } from './statement';
 import { updateVisibleTo, type Viewer, viewerValues } from './visibility';
 
 export interface PhotoClaim {
@@ -29,14 +30,15 @@ export async function attachPhoto(tx: Queryable, { key, ownerId, updateId }: Pho
 }
 
 export async function canSeePhoto(db: Queryable, key: string, viewer: Viewer): Promise<boolean> {
-  const { rowCount } = await db.query(
+  const rows = await rowsOf(
+    db,
     `SELECT FROM photos p
      WHERE p.key = $1 AND (p.owner_id = $2 OR EXISTS (
        SELECT FROM updates u JOIN spots s ON s.id = u.spot_id
        WHERE u.id = p.update_id AND ${updateVisibleTo('$2', '$3')}))`,
     [key, ...viewerValues(viewer)],
   );
-  return rowCount === 1;
+  return rows.length === 1;
 }
 
 export async function deletePhotos(tx: Queryable, keys: string[]) {

@@ -19,8 +19,9 @@ replyTypes.setTypeParser(TIMESTAMPTZ, isoTime);
 export function createPool(connectionString: string, config?: PoolConfig): Pool {
   const pool = new Pool({
     connectionString,
-    // Compiling a query takes far longer than running any of ours.
-    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
+    // Compiling a query takes far longer than running any of ours. The default page cost
+    // suits spinning disks: with stale statistics it reads whole tables where an index would do.
+    options: '-c jit=off -c random_page_cost=1.1 -c timezone=UTC -c datestyle=ISO',
     types: replyTypes,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,

@@ -1,10 +1,12 @@
 import { monthOf, type Profile, type ProfileChanges } from '@tidyround/core';
 import type { Queryable } from './pool';
+import { rowsOf } from './statement';
 
 const HAS_USERNAME = 'lower(username COLLATE "C") = lower($1 COLLATE "C")';
 
 export async function findProfile(db: Queryable, id: string, now: Date): Promise<Profile | null> {
-  const { rows } = await db.query<Profile>(
+  const rows = await rowsOf<Profile>(
+    db,
     `SELECT id, username, role, suspended, region_id, location_mode, points_total, points_month
      FROM profiles, points_of(id, $2) WHERE id = $1`,
     [id, monthOf(now)],
@@ -13,8 +15,8 @@ export async function findProfile(db: Queryable, id: string, now: Date): Promise
 }
 
 export async function usernameExists(db: Queryable, username: string): Promise<boolean> {
-  const { rowCount } = await db.query(`SELECT FROM profiles WHERE ${HAS_USERNAME}`, [username]);
-  return rowCount === 1;
+  const rows = await rowsOf(db, `SELECT FROM profiles WHERE ${HAS_USERNAME}`, [username]);
+  return rows.length === 1;
 }
 
 /** Does nothing if the account has a profile already, or the username is taken. */
@@ -47,9 +49,11 @@ export async function updateRole(db: Queryable, username: string, role: Profile[
 
 /** Locks in the order of the ids, and returns how many of the profiles exist. */
 export async function lockProfiles(tx: Queryable, ids: string[]): Promise<number> {
-  const { rows } = await tx.query(
-    'SELECT FROM profiles WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE',
-    [ids],
-  );
-  return rows.length;
+  let found = 0;
+  // One at a time: there is rarely a second, and `= ANY` would be planned afresh for every write.
+  for (const id of [...new Set(ids)].sort()) {
+    found += (await rowsOf(tx, 'SELECT FROM profiles WHERE id = $1 FOR NO KEY UPDATE', [id]))
+      .length;
+  }
+  return found;
 }

@@ -1,5 +1,6 @@
 import type { Profile } from '@tidyround/core';
 import { onlyRow, type Queryable } from './pool';
+import { rowsOf } from './statement';
 
 export interface SignIn {
   id: string;
@@ -12,13 +13,13 @@ export type Member = Pick<Profile, 'id' | 'username' | 'role' | 'suspended'>;
 export type Caller = Member | { id: string; username: null; role: null; suspended: null };
 
 export async function findCaller(db: Queryable, signInId: string): Promise<Caller | undefined> {
-  const { rows } = await db.query<Caller>({
-    name: 'find-caller',
-    text: `SELECT s.account_id AS id, p.username, p.role, p.suspended
-           FROM sign_ins s LEFT JOIN profiles p ON p.id = s.account_id
-           WHERE s.id = $1`,
-    values: [signInId],
-  });
+  const rows = await rowsOf<Caller>(
+    db,
+    `SELECT s.account_id AS id, p.username, p.role, p.suspended
+     FROM sign_ins s LEFT JOIN profiles p ON p.id = s.account_id
+     WHERE s.id = $1`,
+    [signInId],
+  );
   return rows[0];
 }
 
