@@ -11,8 +11,12 @@ export interface CaughtMail {
 }
 
 /** A real SMTP server on loopback that keeps what it is sent, oldest first, and delivers nothing. */
-export async function startMailCatcher() {
+export async function startMailCatcher(onMail?: (mail: CaughtMail) => void) {
   const mails: CaughtMail[] = [];
+  function keep(mail: CaughtMail) {
+    mails.push(mail);
+    onMail?.(mail);
+  }
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -20,7 +24,7 @@ export async function startMailCatcher() {
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         for (const { address } of envelope.rcptTo) {
-          mails.push({ to: address, subject, text, html: html || '' });
+          keep({ to: address, subject, text, html: html || '' });
         }
         done();
       }, done);
@@ -31,6 +35,7 @@ export async function startMailCatcher() {
   return {
     url: `smtp://127.0.0.1:${(socket.address() as AddressInfo).port}`,
     mails,
+    keep,
     close: () => new Promise<void>(resolve => smtp.close(resolve)),
   };
 }

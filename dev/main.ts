@@ -38,14 +38,14 @@ function greeting(previewUrl: string, apiUrl: string) {
     '\nTidyround is running. Ctrl-C stops it.\n',
     `  App  ${previewUrl}`,
     `  API  ${apiUrl}`,
-    '\nSign in with any address, or a test login. The code arrives in the inbox beside the app.\n',
+    '\nSign in with any address, or a test login. The code shows here and beside the app.\n',
     ...TEST_LOGINS.map(({ email, about }) => `  ${email.padEnd(24)}${about}`),
   ].join('\n');
 }
 
 runCommand(async () => {
-  const { url: smtpUrl, mails, close: closeMail } = await startMailCatcher();
-  const settings = devSettings(smtpUrl);
+  const inbox = await startMailCatcher(({ to, subject }) => console.log(`To ${to}: ${subject}`));
+  const settings = devSettings(inbox.url);
   await prepareDatabase(settings.databaseUrl);
   await preparePhotoFolder(settings.photoDir);
   const db = await openDatabase(settings.databaseUrl);
@@ -53,11 +53,7 @@ runCommand(async () => {
     db,
     settings,
     mailer: smtpMailer(settings.smtpUrl, settings.mailFrom),
-    sms: {
-      async send({ to, text }) {
-        mails.push({ to, subject: text, text, html: '' });
-      },
-    },
+    sms: { send: async ({ to, text }) => inbox.keep({ to, subject: text, text, html: '' }) },
     clock: systemClock,
     logger: createLogger(settings.logLevel),
   };
@@ -78,7 +74,7 @@ runCommand(async () => {
   });
   previewServer.on(
     'request',
-    previewHost({ api, db, mails, logins: TEST_LOGINS, pages: vite.middlewares }),
+    previewHost({ api, db, mails: inbox.mails, logins: TEST_LOGINS, pages: vite.middlewares }),
   );
   const stopJanitor = startJanitor(context);
   // The preview shows every sign-in code, so HOST never opens it to the network.
@@ -87,6 +83,6 @@ runCommand(async () => {
 
   await interrupted;
   for (const server of [apiServer, previewServer]) server.close().closeAllConnections();
-  await Promise.all([vite.close(), closeMail(), stopJanitor()]);
+  await Promise.all([vite.close(), inbox.close(), stopJanitor()]);
   await db.end();
 });

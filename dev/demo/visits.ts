@@ -26,7 +26,7 @@ export function inventVisits(habit: Habit, now: Date, random: Random): Visit[] {
   for (
     let days = random.between(found[0], found[1]);
     days > until;
-    days -= gap * random.between(0.3, 1.7)
+    days -= gap * random.between(0.2, 1.4)
   ) {
     times.push(now.getTime() - days * DAY_MS);
   }

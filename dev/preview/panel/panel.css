@@ -13,7 +13,9 @@
   background: light-dark(#e7efed, #090c0d);
   color: light-dark(#111827, #f4f7f6);
   font:
-    14px/1.4 system-ui,
+    14px/1.4 -apple-system,
+    'Segoe UI',
+    Roboto,
     sans-serif;
 }
 
@@ -72,6 +74,9 @@
   }
   .row > small {
     text-align: right;
+  }
+  summary small {
+    display: block;
   }
   .field {
     flex: 1;
