@@ -84,5 +84,5 @@ test('Stats give the chosen region’s figures and a chart that a screen reader 
   await page.getByRole('textbox', { name: 'Region, country or city' }).fill('Chicago');
   await phone.tap(/^Illinois/);
   await expect(phone.text('Total spots0')).toBeVisible();
-  await expect(phone.text('None cleared')).toBeVisible();
+  await expect(phone.text('None yet')).toBeVisible();
 });

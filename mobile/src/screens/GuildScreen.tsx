@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Guild, MyGuild } from '@tidyround/core';
+import type { Guild, GuildMember, MyGuild } from '@tidyround/core';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { Button } from '../components/common/Button';
@@ -24,8 +24,11 @@ function InGuild({ guild, mine }: { guild: Guild; mine: Loadable<MyGuild> }) {
   const navigation = useNavigation();
   const month = useGuildMonth(guild.id);
   const [part, setPart] = useState('overview');
-  const [openId, setOpenId] = useState<string>();
-  const member = guild.members.find(({ id }) => id === openId);
+  const [opened, setOpened] = useState<GuildMember>();
+  // The sheet closes when its member goes, and stays closed if they join again.
+  const member = guild.members.find(
+    ({ id, joined_at }) => id === opened?.id && joined_at === opened.joined_at,
+  );
   return (
     <Screen
       title={guild.name}
@@ -42,13 +45,13 @@ function InGuild({ guild, mine }: { guild: Guild; mine: Loadable<MyGuild> }) {
       scroll={part === 'overview'}
       onRefresh={() => Promise.all([mine.refetch(), month.refetch()])}
       overlay={
-        member && <MemberSheet guild={guild} member={member} onClose={() => setOpenId(undefined)} />
+        member && <MemberSheet guild={guild} member={member} onClose={() => setOpened(undefined)} />
       }
     >
       {part === 'overview' ? (
         <>
           <StaleBanner query={mine} />
-          <GuildOverview guild={guild} month={month} onOpenMember={({ id }) => setOpenId(id)} />
+          <GuildOverview guild={guild} month={month} onOpenMember={setOpened} />
         </>
       ) : (
         <GuildActivity guildId={guild.id} />

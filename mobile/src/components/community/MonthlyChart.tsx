@@ -2,17 +2,12 @@ import type { Stats } from '@tidyround/core';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '../../styles/theme';
-import { countOf, formatCount } from '../../text/counts';
+import { countOf, shortCount } from '../../text/counts';
 import { formatMonth } from '../../text/dates';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 
 const BAR = { width: 28, tallest: 112, shortest: 4, corner: 6 };
-
-/** A column is too narrow for more than four digits. */
-function shortCount(count: number): string {
-  return count < 10_000 ? formatCount(count) : `${Math.round(count / 1000)}k`;
-}
 
 /** A bar for each month, the live one last. Each speaks its month and value. */
 export function MonthlyChart({ months }: Pick<Stats, 'months'>) {

@@ -14,7 +14,7 @@ import { ValueRow } from '../common/ValueRow';
 import { MonthlyChart } from './MonthlyChart';
 
 function formatDays(days: number | null): string {
-  if (days === null) return 'None cleared';
+  if (days === null) return 'None yet';
   return days < 0.1 ? 'Under 0.1' : days.toFixed(1);
 }
 

@@ -28,8 +28,7 @@ export function GuildIntro({ removedFrom }: { removedFrom: string | null }) {
           Tidy up together
         </AppText>
         <AppText tone="textSecondary" centred>
-          A guild is a small, invite-only team. You pool your points each month and see where the
-          others have just been.
+          A guild is an invite-only team that pools its points each month.
         </AppText>
       </Column>
     </>
