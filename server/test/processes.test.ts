@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { systemClock } from '@tidyround/core';
-import { bodyOf, LONDON, tally, times, useServer } from './support';
+import { bodyOf, tally, times, useServer } from './support';
 import { clientFor } from './support/client';
 import { interruptPost } from './support/interruptions';
 import { startProcess } from './support/processes';
+import { emptyPlace } from './support/sampleCalls';
 
 const server = useServer({ clock: systemClock });
 const started = [];
@@ -14,9 +15,6 @@ async function start() {
   return running;
 }
 afterAll(() => Promise.all(started.map(running => running.stop('SIGKILL'))));
-
-let placesTaken = 0;
-const emptyPlace = () => ({ ...LONDON, lat: LONDON.lat + ++placesTaken / 1000 });
 
 describe('two processes on one database and photo folder', () => {
   let either: (n: number) => string;

@@ -41,7 +41,7 @@ function templateName() {
 async function buildTemplate(admin: Client, name: string) {
   const draft = 'tidyround_draft_template';
   await admin.query(`DROP DATABASE IF EXISTS ${draft} WITH (FORCE)`);
-  await admin.query(`CREATE DATABASE ${draft}`);
+  await admin.query(`CREATE DATABASE ${draft} ENCODING 'UTF8' TEMPLATE template0`);
   // In a process of its own, because Jest cannot load node-pg-migrate.
   await promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/commands/migrate.ts'], {
     cwd: SERVER_DIR,

@@ -24,7 +24,13 @@ export function sendCall(caller, route: Route, { params, query = {}, body }: Cal
 }
 
 let placesTaken = 0;
-const emptyPlace = () => ({ lat: LONDON.lat + ++placesTaken / 2000, lng: LONDON.lng });
+
+/** The next point of a grid over London, well beyond the duplicate radius of every earlier one. */
+export function emptyPlace() {
+  const n = ++placesTaken;
+  return { lat: LONDON.lat + Math.floor(n / 200) / 1000, lng: LONDON.lng - (n % 200) / 1000 };
+}
+
 const unusedName = () => `n${randomBytes(6).toString('hex')}`;
 
 /**
