@@ -1,6 +1,6 @@
 import { DAY_MS, DAY_S, HOUR_MS } from '@tidyround/core';
 import { bodyOf, expect, test } from '../support';
-import { entries, noteField, openSpot } from '../support/history';
+import { entries, noteField, openSpot, statusButton } from '../support/history';
 
 test("a spot's page tells its story, and marks what came since the last look", async ({
   server,
@@ -113,4 +113,10 @@ test('a long history loads page by page, and a page of "No change" waits to be a
     await expect(entries(phone, 'Trash first reported')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
   expect(await entries(phone).count()).toBeLessThan(40);
+
+  await server.passTime(HOUR_MS);
+  await phone.tap('Add update');
+  await statusButton(phone, 'Cleared').click();
+  await phone.tap('Send update');
+  await expect(entries(phone, 'Cleared after')).toBeInViewport();
 });

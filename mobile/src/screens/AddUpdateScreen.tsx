@@ -3,12 +3,11 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { Banner } from '../components/common/Banner';
-import { Button } from '../components/common/Button';
 import { FormField } from '../components/common/FormField';
 import { Screen } from '../components/common/Screen';
 import { AwardLine } from '../components/history/AwardLine';
 import { LastVisit } from '../components/history/LastVisit';
-import { StatusButtons } from '../components/history/StatusButtons';
+import { SendControls } from '../components/history/SendControls';
 import { SuspendedBanner } from '../components/moderation/SuspendedBanner';
 import { PhotoCheckSheet } from '../components/photos/PhotoCheckSheet';
 import { PhotoField } from '../components/photos/PhotoField';
@@ -31,7 +30,6 @@ export function AddUpdateScreen(props: ScreenProps<'AddUpdate'>) {
   const form = useAddUpdateForm(props, distance.checkAfterSending);
   const photoCheck = usePhotoCheck(form.photo.onChange);
   const isSuspended = useIsSuspended();
-  // On a small phone the keyboard leaves room for the note or the status buttons, not both.
   const isTyping = useKeyboardShown();
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
@@ -43,22 +41,7 @@ export function AddUpdateScreen(props: ScreenProps<'AddUpdate'>) {
       title="Add update"
       scrollRef={scroller}
       overlay={<PhotoCheckSheet check={photoCheck} />}
-      footer={
-        <>
-          {form.failure ? <Banner kind="error" message={form.failure} /> : null}
-          {!isTyping && (
-            <StatusButtons
-              value={form.status.field.value}
-              error={form.status.fieldState.error?.message}
-              onChange={status => {
-                form.status.field.onChange(status);
-                void distance.checkAgain();
-              }}
-            />
-          )}
-          <Button label="Send update" disabled={isSuspended} onPress={form.send} />
-        </>
-      }
+      footer={<SendControls form={form} onStatusChosen={distance.checkAgain} />}
     >
       <SuspendedBanner />
       {error?.status === 404 && <Banner kind="warning" {...SPOT_GONE} />}

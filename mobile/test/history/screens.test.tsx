@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { renderApp } from '../support/renderApp';
 import { ANN } from '../support/samples';
 import { BOB, historyOf } from './samples';
@@ -91,6 +92,17 @@ describe('Add update', () => {
     await tap('Discard draft');
     expect(note()).toHaveDisplayValue('');
     await waitFor(() => expect(storedIn(device, 'update-draft')).toEqual([]));
+  });
+
+  test('gives the keyboard the room of the status buttons, and keeps their choice', async () => {
+    const frame = { endCoordinates: { screenX: 0, screenY: 300, width: 320, height: 268 } };
+    await appWith(detail);
+    await writeUpdate('Two bags');
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', frame));
+    expect(screen.queryByRole('radio', { name: 'No change' })).toBeNull();
+    await tap('Done');
+    await act(async () => DeviceEventEmitter.emit('keyboardDidHide', frame));
+    expect(screen.getByRole('radio', { name: 'Cleared' })).toBeChecked();
   });
 
   test('leads to the settings when the camera is refused, and keeps the note', async () => {

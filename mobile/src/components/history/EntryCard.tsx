@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { footnotesOf, headlineOf, isMilestone } from '../../history/entryWords';
 import type { EntryRow } from '../../history/timeline';
@@ -18,7 +19,9 @@ import { NewMark } from './NewMark';
 import { OwnEntryFooter } from './OwnEntryFooter';
 import { PendingNote } from './PendingNote';
 
-export function EntryCard({ row: { update, isOwn, isNew } }: { row: EntryRow }) {
+type EntryCardProps = Pick<EntryRow, 'update' | 'isOwn' | 'isNew'>;
+
+export const EntryCard = memo(({ update, isOwn, isNew }: EntryCardProps) => {
   const styles = useStyles();
   const now = useNow();
   const { isBlocked } = useBlocks();
@@ -70,7 +73,7 @@ export function EntryCard({ row: { update, isOwn, isNew } }: { row: EntryRow }) 
       </Card>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   card: { gap: space.xs, padding: 12 },

@@ -4,7 +4,7 @@ import { legendOf, stretchesOf } from '../../history/periods';
 import { useNow } from '../../hooks/useNow';
 import { statusLook } from '../../styles/statusLook';
 import { themedStyles } from '../../styles/theme';
-import { formatDate, formatDuration } from '../../text/dates';
+import { formatDate } from '../../text/dates';
 import { AppText } from '../common/AppText';
 import { Glyph } from '../common/Glyph';
 import { Column, Row } from '../common/Layout';

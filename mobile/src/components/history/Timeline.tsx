@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
-import { useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { isMilestone } from '../../history/entryWords';
 import { endsInLongFold, type TimelineRow } from '../../history/timeline';
 import type { useSpotHistory } from '../../hooks/useSpotHistory';
@@ -18,15 +19,25 @@ interface TimelineProps {
   query: ReturnType<typeof useSpotHistory>;
 }
 
+/** Someone who scrolled down and then added an update comes back to it, at the top. */
+function useListAtOwnLatest(newest: TimelineRow | undefined) {
+  const list = useRef<FlashListRef<TimelineRow>>(null);
+  const ownKey = newest?.type === 'entry' && newest.isOwn ? newest.key : undefined;
+  const revealed = useRef(ownKey);
+  useFocusEffect(
+    useCallback(() => {
+      if (ownKey && ownKey !== revealed.current) list.current?.scrollToTop();
+      revealed.current = ownKey;
+    }, [ownKey]),
+  );
+  return list;
+}
+
 /** A spot's header above its entries, newest first, as one virtualised list. */
 export function Timeline({ history, query }: TimelineProps) {
   const { rows, toggleRun } = useTimeline(history, query.hasMore);
   const isPartial = history.summary === null;
-  const list = useRef<FlashListRef<TimelineRow>>(null);
-  const justQueuedId = history.updates.find(update => update.pending)?.id;
-  useEffect(() => {
-    if (justQueuedId) list.current?.scrollToTop();
-  }, [justQueuedId]);
+  const list = useListAtOwnLatest(rows[0]);
 
   function renderRow(row: TimelineRow) {
     if (row.type === 'run') {
@@ -44,7 +55,7 @@ export function Timeline({ history, query }: TimelineProps) {
         status={apart || status_reported}
         strong={!apart && isMilestone(row.update)}
       >
-        <EntryCard row={row} />
+        <EntryCard update={row.update} isOwn={row.isOwn} isNew={row.isNew} />
       </Rail>
     );
   }

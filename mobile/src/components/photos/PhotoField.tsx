@@ -11,6 +11,11 @@ import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { Photo } from './Photo';
 
+const SOURCES = [
+  { origin: 'camera', icon: Camera, label: 'Camera', spokenLabel: 'Take a photo with the camera' },
+  { origin: 'gallery', icon: Images, label: 'Gallery', spokenLabel: 'Choose from gallery' },
+] as const;
+
 /** A form's optional photo. Its screen also shows `<PhotoCheckSheet>`, as its overlay. */
 export function PhotoField({ value, check }: { value: string | null; check: PhotoCheck }) {
   return (
@@ -27,24 +32,16 @@ export function PhotoField({ value, check }: { value: string | null; check: Phot
         </Card>
       ) : (
         <Row wrap>
-          <Button
-            compact
-            variant="secondary"
-            icon={Camera}
-            label="Camera"
-            spokenLabel="Take a photo with the camera"
-            onPress={() => check.pick('camera')}
-            style={styles.source}
-          />
-          <Button
-            compact
-            variant="secondary"
-            icon={Images}
-            label="Gallery"
-            spokenLabel="Choose from gallery"
-            onPress={() => check.pick('gallery')}
-            style={styles.source}
-          />
+          {SOURCES.map(({ origin, ...words }) => (
+            <Button
+              key={origin}
+              compact
+              variant="secondary"
+              onPress={() => check.pick(origin)}
+              style={styles.source}
+              {...words}
+            />
+          ))}
         </Row>
       )}
     </Column>
