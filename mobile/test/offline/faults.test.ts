@@ -1,16 +1,18 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { awardFor, HOUR_MS, MINUTE_MS, movedBy } from '@tidyround/core';
-import { useServer } from '../../../server/test/support';
-import { takingTurns } from '../../src/lib/turns';
+import { startSignIn } from '../../../server/src/services/signIns';
+import { useServer, type TestUser } from '../../../server/test/support';
 import { discard, edit, joinSpot, keepSeparate, retry } from '../../src/offline/commands';
-import { answer, freePlace, lost, setScene, type Phone } from './phone';
+import { signInDevice } from '../support/signIn';
+import { answer, freePlace, lost, REGION_ID, setScene, type Phone } from './phone';
 
 const ITEMS = Number(process.env.FAULT_ITEMS ?? 80);
 const SEED = process.env.FAULT_SEED ?? '1';
 
 const server = useServer();
+afterEach(() => jest.useRealTimers());
+
 const tally: Record<string, number> = {};
 const count = (name: string) => (tally[name] = (tally[name] ?? 0) + 1);
 
@@ -24,9 +26,12 @@ function dice(name: string) {
   };
 }
 
-/** Sees each write that reaches the server, one at a time, and works out what it should earn. */
+/**
+ * Lets requests through to the server one at a time, so that the seed decides what overlaps with
+ * what, and works out what each post should earn.
+ */
 function witness() {
-  const inTurn = takingTurns();
+  const waiting: (() => Promise<unknown>)[] = [];
   const created = [];
   const deleted = new Set<string>();
   const live = () => created.filter(({ id }) => !deleted.has(id));
@@ -44,14 +49,19 @@ function witness() {
   }
 
   const pass = (name: string, deliver) =>
-    name.startsWith('GET')
-      ? deliver()
-      : inTurn(async () => {
-          const reply = await deliver();
-          note(name, reply);
-          return reply;
-        });
-  return { created, live, pass };
+    new Promise(resolve =>
+      waiting.push(async () => {
+        const reply = await deliver();
+        note(name, reply);
+        resolve(reply);
+      }),
+    );
+
+  async function serve(limit = Infinity) {
+    await nextTurn();
+    while (limit-- > 0 && waiting.length > 0) await waiting.shift()().then(nextTurn);
+  }
+  return { created, live, pass, serve };
 }
 
 function breakThings(phone: Phone, pass) {
@@ -73,45 +83,43 @@ function breakThings(phone: Phone, pass) {
   };
   const kills = dice('kills');
   phone.onStep = () => kills.chance(0.01) && count('kills') && phone.kill();
-  return { deliverStrays: () => Promise.all(strays.splice(0).map(deliver => deliver())) };
+  return { deliverStrays: () => strays.splice(0).forEach(deliver => deliver()) };
 }
 
 /** Someone who reports, edits and discards, and remembers what they meant to post. */
-function volunteer(phone: Phone, email: string, firstSpot) {
+function volunteer(phone: Phone, user: TestUser, firstSpot, serve) {
   const { chance, pick } = dice('person');
   const meant = new Map();
   const spots = [firstSpot];
 
   /** A refresh request that arrives late looks like a stolen token, and ends the sign-in. */
   async function reopenApp() {
-    const { onStep, network } = phone;
+    const { onStep } = phone;
     phone.onStep = () => {};
     if (phone.life().aborted) await phone.restart();
     if (!phone.state().account.signedIn) {
       count('sign-ins');
-      phone.network = (name, deliver) =>
-        name.includes('/auth/') ? deliver() : network(name, deliver);
-      await phone.signIn(email);
+      const tokens = await startSignIn(server.context, user.id);
+      await signInDevice(phone.device, { ...user, tokens }, { region_id: REGION_ID });
+      await phone.restart();
     }
-    Object.assign(phone, { onStep, network });
+    phone.onStep = onStep;
   }
 
   /** If the app dies before it confirms, the person opens it and does the same again. */
   async function insist(attempt: () => Promise<unknown>) {
-    do await reopenApp();
-    while (phone.life().aborted);
-    const done = new AbortController();
-    const killed = once(phone.life(), 'abort', { signal: done.signal }).then(
-      () => true,
-      () => {},
-    );
-    const wasKilled = await Promise.race([killed, attempt().then(() => done.abort())]);
-    if (wasKilled) await insist(attempt);
+    await reopenApp();
+    let isOver = false;
+    const outcome = attempt().finally(() => (isOver = true));
+    await nextTurn();
+    while (!isOver && !phone.life().aborted) await serve(1);
+    await (isOver ? outcome : insist(attempt));
   }
 
   async function report() {
     const photo = chance(0.3) ? await phone.takePhoto() : null;
-    const content = { id: phone.device.newId(), text: `Report number ${meant.size}`, photo };
+    const id = `00000000-0000-4000-8000-${String(meant.size).padStart(12, '0')}`;
+    const content = { id, text: `Report number ${meant.size}`, photo };
     const spot = pick(spots.slice(-8));
     if (chance(0.6)) {
       const status = pick(['has_trash', 'cleared', 'unchanged']);
@@ -166,32 +174,41 @@ function volunteer(phone: Phone, email: string, firstSpot) {
     else await report();
   }
 
-  return { meant, act };
+  return { meant, act, reopenApp };
 }
 
 test(
   `through every fault, each of ${ITEMS} reports is posted once or stays in sight`,
   async () => {
-    const { phone, user, spot } = await setScene(server);
+    // Timers fire when the test says, so that a seed always plays out the same way.
+    jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'setImmediate', 'queueMicrotask'] });
+    const { phone, user, spot } = await setScene(server, { online: false });
     const { chance, pick } = dice('world');
     const seen = witness();
     const { deliverStrays } = breakThings(phone, seen.pass);
-    const { meant, act } = volunteer(phone, user.email, spot);
+    const { meant, act, reopenApp } = volunteer(phone, user, spot, seen.serve);
 
     while (meant.size < ITEMS) {
       await act();
       if (chance(0.2)) phone.device.connectivity.set(chance(0.75));
-      if (chance(0.3)) await deliverStrays();
+      if (chance(0.3)) deliverStrays();
       // The longer absences outlast the access token.
       if (chance(0.6)) await phone.returnAfter(pick([1, 1, 1, 1, 20, 120]) * MINUTE_MS);
+      await seen.serve(pick([0, 1, 2, 4, Infinity, Infinity, Infinity]));
+      jest.advanceTimersByTime(100);
       await server.endLimitWindows();
     }
     phone.onStep = () => {};
     phone.network = seen.pass;
     await phone.restart();
     await phone.setOnline(true);
-    for (let times = 0; times < 3; times++) await phone.returnAfter(HOUR_MS);
-    await deliverStrays();
+    for (let times = 0; times < 4; times++) {
+      await reopenApp();
+      await phone.returnAfter(HOUR_MS);
+      await seen.serve();
+      deliverStrays();
+    }
+    expect(phone.state().account.signedIn).toBe(true);
 
     const { rows } = await server.db.query('SELECT * FROM updates WHERE author_id = $1', [user.id]);
     const posted = new Map(rows.map(row => [row.id, row]));
