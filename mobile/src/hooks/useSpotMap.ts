@@ -4,6 +4,7 @@ import type { MapHandle } from '../device/map';
 import type { ShownSpot } from '../offline/shown';
 import { zoomedTowards } from '../places/framing';
 import { labelled } from '../places/markers';
+import { useHeldWhileCovered } from './useHeldWhileCovered';
 import { useMapSpots } from './useMapSpots';
 import { useNow } from './useNow';
 
@@ -17,7 +18,7 @@ export function useSpotMap(firstView: Bounds) {
   const [initialBounds] = useState(firstView);
   const [laidOut, onBoundsChange] = useState<Bounds | null>(null);
   const view = laidOut ?? initialBounds;
-  const query = useMapSpots(laidOut);
+  const query = useHeldWhileCovered(useMapSpots(laidOut));
   const counted = query.data?.clusters;
   const clusters = useMemo(() => counted?.map(labelled), [counted]);
   const minute = Math.floor(useNow().getTime() / MINUTE_MS);

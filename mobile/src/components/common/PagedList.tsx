@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Loadable, Paged } from '../../hooks/loadable';
+import { useHeldWhileCovered } from '../../hooks/useHeldWhileCovered';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { space } from '../../styles/metrics';
 import { Button } from './Button';
@@ -42,7 +43,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const pull = usePullToRefresh(query.refetch);
   const loadMore = query.hasMore ? query.loadMore : undefined;
-  return (
+  return useHeldWhileCovered(
     <FlashList
       ref={listRef}
       data={query.data}
@@ -68,7 +69,7 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...pull}
-    />
+    />,
   );
 }
 
