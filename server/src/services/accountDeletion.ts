@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { eraseAccount, waitForOtherDeletions } from '../db/accountDeletion';
+import { eraseAccount, lockSpotsTouchedBy, waitForOtherDeletions } from '../db/accountDeletion';
 import { lockGuildOf } from '../db/guilds';
 import { inTransaction } from '../db/pool';
 import { leaveGuildAndRankings } from './guildMembership';
@@ -13,6 +13,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     await waitForOtherDeletions(tx);
     await lockProfile(tx, userId);
     await lockGuildOf(tx, userId);
+    await lockSpotsTouchedBy(tx, userId);
     await anonymiseAuthor(tx, userId);
     await leaveGuildAndRankings(tx, userId, context.clock.now());
     await eraseAccount(tx, userId);

@@ -36,11 +36,13 @@ async function issueTokens(
   };
 }
 
-export function startSignIn(context: Context, accountId: string): Promise<Tokens> {
-  return inTransaction(context.db, async tx => {
-    const signIn = await insertSignIn(tx, accountId);
-    return issueTokens(context, tx, signIn, randomBytes(32).toString('base64url'));
-  });
+export async function startSignIn(
+  context: Context,
+  accountId: string,
+  db: Queryable = context.db,
+): Promise<Tokens> {
+  const signIn = await insertSignIn(db, accountId);
+  return issueTokens(context, db, signIn, randomBytes(32).toString('base64url'));
 }
 
 /**

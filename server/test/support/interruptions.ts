@@ -37,6 +37,18 @@ export async function startBreakableLink(targetUrl: string) {
   };
 }
 
+/** Waits until so many connections are held up by the locks of `tx`, or by one that is. */
+export async function untilHeldUp(tx, count: number) {
+  const heldUp = `WITH RECURSIVE chain (pid) AS (
+      SELECT pg_backend_pid()
+      UNION SELECT waiter.pid FROM pg_locks waiter, chain
+      WHERE NOT granted AND chain.pid = ANY (pg_blocking_pids(waiter.pid)))
+    SELECT FROM chain OFFSET 1`;
+  while ((await tx.query(heldUp)).rowCount < count) {
+    await tx.query('SELECT pg_sleep(0.01)');
+  }
+}
+
 /**
  * Starts `post`, holds it up after it has written its update and before it has written its points,
  * and runs `interrupt` just then. Gives the post's reply, or its error.
@@ -45,11 +57,7 @@ export async function interruptPost(db, post: () => Promise<unknown>, interrupt:
   const { outcome } = await inTransaction(db, async tx => {
     await tx.query('LOCK TABLE points_entries IN SHARE MODE');
     const posting = post().catch(error => error);
-    const heldUp =
-      'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
-    while ((await tx.query(heldUp)).rowCount === 0) {
-      await tx.query('SELECT pg_sleep(0.01)');
-    }
+    await untilHeldUp(tx, 1);
     await interrupt();
     return { outcome: posting };
   });
