@@ -104,11 +104,13 @@ test('what its author deletes leaves the queue', async () => {
   expect(await queueOf(mod)).toEqual([]);
 });
 
-test('a person sends 50 flags a day, repeats aside, and the queue pages through them', async () => {
+test('a person sends 50 flags a day, repeats and refusals aside, and the queue pages through them', async () => {
   const flagged = await server.crowd(50);
   await flag(ann, theUser(flagged[0].id));
+  bodyOf(await flag(ann, theUser(ann.id)), 403);
   for (const user of flagged) await flag(ann, theUser(user.id));
   expect((await flag(ann, theUser(bob.id))).status).toBe(429);
+  expect((await flag(ann, theUser(flagged[49].id))).status).toBe(200);
   await flag(bob, theUser(ann.id), { reason: 'private_info' });
 
   const first = await mod.get('/moderation/flags');

@@ -15,6 +15,14 @@ export function sharedCounter(pool: Pool, name: string, allowed: number, windowM
   });
 }
 
+/** Takes one off a count, unless a later window has begun: the library's `reward` would credit it. */
+export async function uncount(pool: Pool, key: string, windowEndMs: number) {
+  await pool.query('UPDATE rate_limits SET points = points - 1 WHERE key = $1 AND expire <= $2', [
+    key,
+    windowEndMs,
+  ]);
+}
+
 export async function deleteExpiredCounts(pool: Pool, now: Date) {
   await pool.query('DELETE FROM rate_limits WHERE expire <= $1', [now.getTime()]);
 }

@@ -22,8 +22,8 @@ export const moderationRoutes = [
     statuses: [201, 200],
     refusals: { 403: ['own_target'], 404: ['not_found'] },
     async handle({ context, user, body }) {
-      const { flag, repeated } = await raiseFlag(context, user, body);
-      return withStatus(repeated ? 200 : 201, { flag });
+      const { flag, isRepeat } = await raiseFlag(context, user, body);
+      return withStatus(isRepeat ? 200 : 201, { flag });
     },
   }),
   route({

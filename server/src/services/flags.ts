@@ -4,20 +4,19 @@ import { countOpenReporters, findEarlierFlag, insertFlag } from '../db/flags';
 import { inTransaction } from '../db/pool';
 import type { Viewer } from '../db/visibility';
 import { Refusal } from '../errors';
-import { refundLimit, spendLimit } from './limits';
+import { withinLimit } from './limits';
 import { lockTarget, requireTarget, setTargetHidden } from './moderationTargets';
 
-export async function raiseFlag(
-  context: Context,
-  reporter: Viewer,
-  request: FlagRequest,
-): Promise<{ flag: Flag; repeated: boolean }> {
-  await spendLimit(context, 'flags', reporter.id);
-  const outcome = await inTransaction(context.db, async tx => {
+interface Raised {
+  flag: Flag;
+  isRepeat: boolean;
+}
+
+function storeFlag(context: Context, reporter: Viewer, request: FlagRequest): Promise<Raised> {
+  return inTransaction(context.db, async tx => {
     await lockTarget(tx, reporter, request);
-    // Looked for first, since the flag that is being repeated may have hidden its target.
-    const earlier = await findEarlierFlag(tx, reporter.id, request);
-    if (earlier) return { flag: earlier, repeated: true };
+    const twin = await findEarlierFlag(tx, reporter.id, request);
+    if (twin) return { flag: twin, isRepeat: true };
 
     const { author } = await requireTarget(tx, reporter, request);
     if (author?.id === reporter.id) {
@@ -27,8 +26,18 @@ export async function raiseFlag(
     if ((await countOpenReporters(tx, request)) >= FLAGS_TO_HIDE) {
       await setTargetHidden(context, tx, request, true);
     }
-    return { flag, repeated: false };
+    return { flag, isRepeat: false };
   });
-  if (outcome.repeated) await refundLimit(context, 'flags', reporter.id);
-  return outcome;
+}
+
+export async function raiseFlag(
+  context: Context,
+  reporter: Viewer,
+  request: FlagRequest,
+): Promise<Raised> {
+  // Looked for first: the original may have hidden its target, or been the day's last flag.
+  const earlier = await findEarlierFlag(context.db, reporter.id, request);
+  if (earlier) return { flag: earlier, isRepeat: true };
+  const store = () => storeFlag(context, reporter, request);
+  return withinLimit(context, 'flags', reporter.id, store, ({ isRepeat }) => !isRepeat);
 }

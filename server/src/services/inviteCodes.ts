@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { INVITE_ALPHABET, INVITE_CODE_LENGTH, readInviteCode } from '@tidyround/core';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
-import { refundLimit, spendLimit } from './limits';
+import { withinLimit } from './limits';
 
 class UnknownCode extends Refusal {
   constructor(message = 'No guild has this code. Check it, or ask the owner for the current one.') {
@@ -23,16 +23,15 @@ export async function tryInviteCode<Result>(
   typed: string,
   attempt: (code: string) => Promise<Result | undefined>,
 ): Promise<Result> {
-  await spendLimit(context, 'unknownInviteCodes', userId);
   const reading = readInviteCode(typed);
+  const result = await withinLimit(
+    context,
+    'unknownInviteCodes',
+    userId,
+    async () => (reading.code === null ? undefined : attempt(reading.code)),
+    found => found === undefined,
+  );
   if (reading.code === null) throw new UnknownCode(reading.problem);
-
-  const refund = () => refundLimit(context, 'unknownInviteCodes', userId);
-  const result = await attempt(reading.code).catch(async error => {
-    await refund();
-    throw error;
-  });
   if (result === undefined) throw new UnknownCode();
-  await refund();
   return result;
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tidyround/core';
 import { RateLimiterRes } from 'rate-limiter-flexible';
 import type { Context } from '../context';
-import { sharedCounter } from '../db/rateLimits';
+import { sharedCounter, uncount } from '../db/rateLimits';
 import { LimitReached } from '../errors';
 import { digest } from './digest';
 
@@ -16,10 +16,6 @@ const LIMITS = {
 };
 type LimitName = keyof typeof LIMITS;
 
-function counterFor({ db }: Context, name: LimitName) {
-  return sharedCounter(db, name, LIMITS[name].allowed, LIMITS[name].windowMs);
-}
-
 const relativeTime = new Intl.RelativeTimeFormat('en');
 
 function describeWait(waitMs: number): string {
@@ -28,23 +24,46 @@ function describeWait(waitMs: number): string {
     : relativeTime.format(Math.ceil(waitMs / MINUTE_MS), 'minute');
 }
 
-/** Counts one use by `subject`, or refuses with 429. Call it outside any transaction. */
+/**
+ * Counts one use by `subject` and returns the function that gives it back, or refuses with 429
+ * and counts nothing. Call it outside any transaction.
+ */
 export async function spendLimit(context: Context, name: LimitName, subject: string) {
-  try {
-    await counterFor(context, name).consume(digest(context, 'limit', subject));
-  } catch (outcome) {
-    if (!(outcome instanceof RateLimiterRes)) {
-      throw outcome;
-    }
-    const waitMs = Math.max(outcome.msBeforeNext, 1);
-    throw new LimitReached(
-      `Too many ${LIMITS[name].what}. Try again ${describeWait(waitMs)}.`,
-      Math.ceil(waitMs / 1000),
-    );
-  }
+  const { allowed, windowMs, what } = LIMITS[name];
+  const counter = sharedCounter(context.db, name, allowed, windowMs);
+  const key = digest(context, 'limit', subject);
+  const { consumedPoints, msBeforeNext } = await counter.consume(key).catch(outcome => {
+    if (outcome instanceof RateLimiterRes) return outcome;
+    throw outcome;
+  });
+  const windowEndMs = Date.now() + msBeforeNext;
+  const refund = () => uncount(context.db, counter.getKey(key), windowEndMs);
+  if (consumedPoints <= allowed) return refund;
+
+  await refund();
+  const waitMs = Math.max(msBeforeNext, 1);
+  throw new LimitReached(
+    `Too many ${what}. Try again ${describeWait(waitMs)}.`,
+    Math.ceil(waitMs / 1000),
+  );
 }
 
-/** Gives back a use that turned out not to count. Spending first keeps parallel tries in bounds. */
-export async function refundLimit(context: Context, name: LimitName, subject: string) {
-  await counterFor(context, name).reward(digest(context, 'limit', subject));
+/**
+ * Runs `attempt` as one use, which is given back if it fails or its result does not count.
+ * Spending first keeps parallel tries in bounds.
+ */
+export async function withinLimit<Result>(
+  context: Context,
+  name: LimitName,
+  subject: string,
+  attempt: () => Promise<Result>,
+  counts: (result: Result) => boolean = () => true,
+): Promise<Result> {
+  const refund = await spendLimit(context, name, subject);
+  const result = await attempt().catch(async error => {
+    await refund();
+    throw error;
+  });
+  if (!counts(result)) await refund();
+  return result;
 }
