@@ -46,6 +46,24 @@ describe('the database', () => {
     expect((await ann.get('/me')).profile.points_total).toBe(10);
   });
 
+  test.each([
+    ['is gone', { pathname: '/tidyround_no_such_database' }],
+    ['turns the role away', { username: 'tidyround_no_such_role' }],
+  ])('%s: the health check gets 503', async (_, changed) => {
+    link = await startBreakableLink(server.environment.DATABASE_URL);
+    db = createPool(Object.assign(new URL(link.url), changed).href);
+    server.restart({ db });
+    expect(outcomeOf(await server.nobody.send('GET', '/health'))).toBe('database_unavailable');
+  });
+
+  test('has become a standby: reads go on, and writes get 503', async () => {
+    await connectThroughLink({ options: '-c default_transaction_read_only=on' });
+    expect(tally([await ann.send('GET', '/me'), await ann.place()])).toEqual({
+      200: 1,
+      database_unavailable: 1,
+    });
+  });
+
   test('falls silent: a call gets 503 instead of waiting for ever', async () => {
     await connectThroughLink({ query_timeout: 100 });
     (await db.connect()).release();
@@ -88,6 +106,7 @@ test.each([
 test('without its photo folder the server refuses photos, takes reports and catches up', async () => {
   const { photo_key } = bodyOf(await ann.upload(), 201);
   const { spot } = bodyOf(await ann.place(LONDON, { photo_key }), 201);
+  const kept = bodyOf(await ann.upload(), 201).photo_key;
   // A file in the folder's place stops root too, which permissions would not.
   const away = `${server.photoDir}-away`;
   await rename(server.photoDir, away);
@@ -99,9 +118,12 @@ test('without its photo folder the server refuses photos, takes reports and catc
   bodyOf(await ann.send('DELETE', `/updates/${spot.id}`), 204);
 
   await rm(server.photoDir);
+  expect(outcomeOf(await ann.send('GET', `/photos/${kept}`))).toBe('storage_unavailable');
+  bodyOf(await ann.send('DELETE', '/me'), 204);
   await sweep(server.context);
   await rename(away, server.photoDir);
   await sweep(server.context);
   expect(await readdir(server.photoDir)).toEqual([]);
-  expect((await ann.upload()).status).toBe(201);
+  const bea = await server.signUp('bea');
+  expect((await bea.upload()).status).toBe(201);
 });

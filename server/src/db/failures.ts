@@ -1,7 +1,16 @@
 import { DatabaseError } from 'pg';
 
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const AWAY_STATES = /^(08|53|57)/;
+/** SQLSTATE codes and their classes. */
+const AWAY_STATES = [
+  '08', // The connection failed
+  '25006', // Read-only, as after a failover
+  '25P03', // A stalled transaction was ended
+  '28', // The role is turned away
+  '3D', // There is no such database, as during a restore
+  '53', // Out of disk, memory or connections
+  '55000', // Closed to new connections
+  '57', // Starting, stopping or cancelled
+];
 const NETWORK_CODES = /^E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH)/;
 /** pg gives these failures no code. */
 const DRIVER_MESSAGES =
@@ -10,7 +19,7 @@ const DRIVER_MESSAGES =
 export function isDatabaseAway(error: NodeJS.ErrnoException): boolean {
   const { code = '', syscall, message } = error;
   return error instanceof DatabaseError
-    ? AWAY_STATES.test(code)
+    ? AWAY_STATES.some(state => code.startsWith(state))
     : syscall === 'connect' || NETWORK_CODES.test(code) || DRIVER_MESSAGES.test(message);
 }
 

@@ -23,8 +23,13 @@ export async function writePhotoFiles(folder: string, key: string, renditions: R
   );
 }
 
-export function readPhotoFile(folder: string, key: string, size: PhotoSize): Promise<Buffer> {
-  return readFile(pathOf(folder, key, size));
+/** Null when the file is gone. Fails when the whole folder is, since that may come back. */
+export function readPhotoFile(folder: string, key: string, size: PhotoSize) {
+  return readFile(pathOf(folder, key, size)).catch(async error => {
+    if (error.code !== 'ENOENT') throw error;
+    await access(folder);
+    return null;
+  });
 }
 
 export async function removePhotoFiles(folder: string, key: string) {

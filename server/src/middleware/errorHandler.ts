@@ -25,6 +25,8 @@ export function errorHandler(logger: Logger): ErrorRequestHandler {
       response.set('Retry-After', String(refusal.retryAfterS));
     }
     const { status, code, message, extra } = refusal;
+    // A cached 404 would outlast a restore.
+    response.set('Cache-Control', 'no-store');
     response.status(status).json({ error: { code, message }, ...extra });
   };
 }

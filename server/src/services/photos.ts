@@ -45,9 +45,11 @@ export async function readPhoto(context: Context, viewer: Member, key: string, s
   if (!(await canSeePhoto(context.db, key, viewer))) {
     throw noSuchPhoto();
   }
-  return readPhotoFile(context.settings.photoDir, key, size).catch(error => {
-    throw error.code === 'ENOENT' ? noSuchPhoto() : storageFailure(context, error);
+  const bytes = await readPhotoFile(context.settings.photoDir, key, size).catch(error => {
+    throw storageFailure(context, error);
   });
+  if (!bytes) throw noSuchPhoto();
+  return bytes;
 }
 
 export async function claimPhoto(tx: Queryable, claim: PhotoClaim): Promise<void> {
