@@ -1,8 +1,9 @@
-import { execFile } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { execFile, spawnSync } from 'node:child_process';
+import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { systemClock } from '@tidyround/core';
+import { scripts } from '../../package.json';
 import { openAccount } from '../src/db/accounts';
 import { readSettings } from '../src/settings';
 import { bodyOf, LONDON, useServer } from './support';
@@ -45,6 +46,16 @@ test('the built server takes a report with a photo', async () => {
     expect(bodyOf(await ann.place(LONDON, { photo_key }), 201).update.points_awarded).toBe(12);
   } finally {
     await running.stop();
+  }
+});
+
+test('before a build, each command names the cure', async () => {
+  await cp(join(SERVER_DIR, 'checkBuilt.js'), join(cwd, 'server/checkBuilt.js'));
+  for (const name of ['start', 'migrate', 'moderator', 'delete-account']) {
+    expect(spawnSync(scripts[name], { cwd, shell: true, encoding: 'utf8' })).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('Run `npm run build` first'),
+    });
   }
 });
 
