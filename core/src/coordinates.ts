@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Point } from './geo';
 import { latitudeSchema, longitudeSchema } from './schemas/fields';
+import { plainText } from './typing';
 
 export type CoordinatesReading =
   { point: Point; problem?: never } | { point?: never; problem: string };
@@ -47,14 +48,14 @@ interface Angle {
 }
 
 function normalise(text: string): string {
-  return text
+  return plainText(text)
     .toLowerCase()
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[−–—‐‑]/g, '-')
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´]/g, "'")
     .replace(/[″”“]|''/g, '"')
-    .replace(/，|%2c/g, ',')
+    .replace(/\u066B/g, '.')
+    .replace(/[，\u060C]|%2c/g, ',')
     .replace(/(\s|%20)+/g, ' ')
     .trim()
     .replace(/^[([] ?(.*?) ?[)\]]$/, '$1')

@@ -1,10 +1,11 @@
+import { plainText } from './typing';
+
 /** Leaves out the look-alikes 0, O, 1, I and L. */
 export const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 export const INVITE_CODE_LENGTH = 8;
 
 const LINK_START = 'tidyround://join/';
 const CODE = new RegExp(`^[${INVITE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
-const INVISIBLE_MARKS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
 const SEPARATORS = /[\s\u2010-\u2015\u2212"'\u2018-\u201F.,_*`-]/g;
 // Both take the last match, since a guild's name comes first and may look like either.
 const AFTER_LINK = new RegExp(String.raw`^[\s\S]*${LINK_START}([\w-]*)`, 'i');
@@ -33,7 +34,7 @@ export type InviteCodeReading = { code: string } | { code: null; problem: string
 
 /** Reads a code as people type it, or finds it in a pasted link or invitation. */
 export function readInviteCode(typed: string): InviteCodeReading {
-  const text = typed.normalize('NFKC').replace(INVISIBLE_MARKS, '').toUpperCase();
+  const text = plainText(typed.normalize('NFKC')).toUpperCase();
   const found = AFTER_LINK.exec(text) ?? AFTER_LABEL.exec(text);
   const code = (found?.[1] ?? text).replace(SEPARATORS, '');
 

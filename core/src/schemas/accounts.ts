@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { SIGN_IN_CODE, USERNAME_LENGTH } from '../limits';
+import { plainText } from '../typing';
 import { countSchema, errorReply, idSchema, regionIdSchema, storableString } from './fields';
 
-/** Keyboards for other scripts type full-width digits, and pasted text brings invisible marks. */
 const typedToken = z
   .string()
-  .overwrite(text =>
-    text.normalize('NFKC').replace(/[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g, ''),
-  )
+  .overwrite(text => plainText(text.normalize('NFKC')))
   .trim();
 
 export const emailSchema = typedToken

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { GUILD_NAME_LENGTH } from '../limits';
+import { plainText } from '../typing';
 import { personSchema } from './accounts';
 import {
   countSchema,
@@ -11,11 +12,11 @@ import {
 } from './fields';
 import { standingSchema } from './rankings';
 
-const BLANKS = /[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\u2800\u3164]/g;
+const BLANKS = /[\s\u2800\u3164]/g;
 
 export const guildNameSchema = typedText(GUILD_NAME_LENGTH)
   .refine(name => !/[\n-\r\u2028\u2029]/.test(name), 'Keep the name on one line')
-  .refine(name => name.replace(BLANKS, '') !== '', 'Use characters that can be seen');
+  .refine(name => plainText(name).replace(BLANKS, '') !== '', 'Use characters that can be seen');
 
 export const guildNameRequest = z.object({ name: guildNameSchema });
 export type GuildNameRequest = z.infer<typeof guildNameRequest>;
