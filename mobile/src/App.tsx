@@ -2,6 +2,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './components/common/ConfirmProvider';
+import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { ToastProvider } from './components/common/ToastProvider';
 import { FlagSheetProvider } from './components/moderation/FlagSheetProvider';
 import { DeviceContext } from './device/context';
@@ -16,9 +17,11 @@ export function App({ services }: { services: DeviceServices }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <DeviceContext value={services}>
-          <StoreProvider services={services}>
-            <ThemedApp />
-          </StoreProvider>
+          <ErrorBoundary>
+            <StoreProvider services={services}>
+              <ThemedApp />
+            </StoreProvider>
+          </ErrorBoundary>
         </DeviceContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
@@ -30,13 +33,16 @@ function ThemedApp() {
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <ToastProvider>
-        <ConfirmProvider>
-          <FlagSheetProvider>
-            <RootStack />
-          </FlagSheetProvider>
-        </ConfirmProvider>
-      </ToastProvider>
+      {/* Inside the store, so that the outbox keeps sending when a screen fails. */}
+      <ErrorBoundary>
+        <ToastProvider>
+          <ConfirmProvider>
+            <FlagSheetProvider>
+              <RootStack />
+            </FlagSheetProvider>
+          </ConfirmProvider>
+        </ToastProvider>
+      </ErrorBoundary>
     </ThemeContext>
   );
 }
