@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { Modal, ScrollView } from 'react-native';
 import { ConfirmContext, type Question } from '../../hooks/useConfirm';
 import { radius, space } from '../../styles/metrics';
@@ -12,12 +12,16 @@ type Asked = Question & { resolve(confirmed: boolean): void };
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const [asked, setAsked] = useState<Asked | null>(null);
-  const confirm = useCallback(
-    (question: Question) => new Promise<boolean>(resolve => setAsked({ ...question, resolve })),
-    [],
-  );
+  const isOpen = useRef(false);
+  const confirm = useCallback(async (question: Question) => {
+    // A question that waited for the server must not take the answer meant for the open one.
+    if (isOpen.current) return false;
+    isOpen.current = true;
+    return new Promise<boolean>(resolve => setAsked({ ...question, resolve }));
+  }, []);
 
   function answer(confirmed: boolean) {
+    isOpen.current = false;
     asked?.resolve(confirmed);
     setAsked(null);
   }
