@@ -1,6 +1,5 @@
 import { idSchema, reportedStatusSchema, timeSchema, updateText } from '@tidyround/core';
 import { z } from 'zod';
-import type { NewSpotDraft } from '../places/draft';
 
 /** What must hold before an update may be sent. */
 export const updateFormSchema = z.object({
@@ -14,12 +13,13 @@ export type UpdateForm = z.input<typeof updateFormSchema>;
 
 export const BLANK_FORM: UpdateForm = { status_reported: null, text: '', photo: null };
 
+/** Followed by the spot's id. */
+export const UPDATE_DRAFT_PREFIX = 'update-draft-';
+
 /** A form as it was left, whether or not it could be sent. */
 export const updateDraftSchema = z.object({
   /** The update's id, so that sending the draft twice posts it once. */
   id: idSchema,
-  /** What the form started from. A draft is resumed only by a form that starts the same. */
-  origin: z.string(),
   saved_at: timeSchema,
   form: z.object({
     status_reported: reportedStatusSchema.nullable(),
@@ -27,9 +27,3 @@ export const updateDraftSchema = z.object({
     photo: z.string().nullable(),
   }),
 });
-
-/** Where the form starts when a new spot turns out to be the one at `spotId`. */
-export function carriedOver({ id, text, photo }: NewSpotDraft, spotId: string) {
-  const form: UpdateForm = { status_reported: 'has_trash', text, photo };
-  return { id, origin: JSON.stringify([spotId, id, text, photo]), form };
-}

@@ -5,7 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { BLANK_FORM, type UpdateForm, updateFormSchema } from '../history/draft';
 import type { ScreenProps } from '../navigation/routes';
-import { toFailure } from './loadable';
+import { useAttempt } from './useAttempt';
 import { useOutbox } from './useOutbox';
 import { useUpdateDraft } from './useUpdateDraft';
 
@@ -16,9 +16,10 @@ export function useAddUpdateForm(
 ) {
   const { spotId, fromNewSpot = false } = route.params;
   const { queueUpdate } = useOutbox();
+  const { run, failure } = useAttempt();
   const draft = useUpdateDraft(spotId, fromNewSpot);
-  const [resumedFrom, setResumedFrom] = useState(fromNewSpot ? null : draft.resumedFrom);
-  const { control, formState, handleSubmit, reset, setError, subscribe } = useForm({
+  const [resumedFrom, setResumedFrom] = useState(draft.resumedFrom);
+  const { control, handleSubmit, reset, subscribe } = useForm({
     resolver: zodResolver(updateFormSchema),
     defaultValues: draft.form,
   });
@@ -49,13 +50,8 @@ export function useAddUpdateForm(
   }
 
   const submit = handleSubmit(async report => {
-    try {
-      await queueUpdate({ ...report, id: draft.id, spot_id: spotId });
-    } catch (caught) {
-      return setError('root', { message: toFailure(caught).message });
-    }
+    await queueUpdate({ ...report, id: draft.id, spot_id: spotId });
     draft.clear();
-    // The second of two taps arrives here after the first has left the screen.
     if (!navigation.isFocused()) return;
     onQueued();
     showSpot();
@@ -63,14 +59,14 @@ export function useAddUpdateForm(
 
   function send() {
     Keyboard.dismiss();
-    return submit();
+    return run(submit);
   }
 
   return {
     control,
     status: useController({ control, name: 'status_reported' }),
     photo: useController({ control, name: 'photo' }).field,
-    failure: formState.errors.root?.message,
+    failure: failure?.message,
     resumedFrom,
     startOver,
     send,

@@ -26,15 +26,13 @@ export function useNewSpot({ navigation }: ScreenProps<'NewSpot'>) {
   const [ruledOut, setRuledOut] = useState<string[] | null>(null);
 
   const begin = useEffectEvent(() => {
-    if (resumed) return pin.locate();
-    // A kill between queueing and clearing leaves a sent report behind as a draft.
-    void (wasQueued(draft.id) ? clear() : change({ place: null, isPublic: false }));
+    if (resumed) return;
+    // What is stored is a pin alone, or a sent report that a kill left behind.
+    void clear();
     setCurrent(true);
-    return pin.moveToDevice();
+    void pin.moveToDevice();
   });
-  useEffect(() => {
-    void begin();
-  }, []);
+  useEffect(() => begin(), []);
 
   // The swipe would leave the screen, where Back returns to the place step.
   useEffect(() => navigation.setOptions({ gestureEnabled: !ruledOut }), [navigation, ruledOut]);
@@ -70,7 +68,6 @@ export function useNewSpot({ navigation }: ScreenProps<'NewSpot'>) {
       different_from: ruledOut,
       region_id: check.region?.id ?? null,
     });
-    // The second of two taps arrives here after the first has left the screen.
     if (navigation.isFocused()) navigation.replace('SpotDetail', { spotId });
     void clear();
   }

@@ -1,12 +1,12 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useDevice } from '../device/context';
-import { blankDraft, draftSchema, type NewSpotDraft } from '../places/draft';
+import { blankDraft, draftSchema, NEW_SPOT_DRAFT_KEY, type NewSpotDraft } from '../places/draft';
 import { useStoredValue } from './useStoredValue';
 
 /** The report being written. It is stored at every change, so it outlasts Back and a killed app. */
 export function useNewSpotDraft() {
   const { newId } = useDevice();
-  const [stored, store] = useStoredValue('new-spot-draft', draftSchema);
+  const [stored, store] = useStoredValue(NEW_SPOT_DRAFT_KEY, draftSchema);
   const [first] = useState(() => blankDraft(newId()));
   const draft = stored ?? first;
 

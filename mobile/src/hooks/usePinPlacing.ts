@@ -5,7 +5,7 @@ import { usePosition } from './usePosition';
 
 /** Puts the pin by hand or by the device. A fix that comes late never undoes the hand's work. */
 export function usePinPlacing(onPlace: (place: Place | null) => unknown) {
-  const locator = usePosition();
+  const locator = usePosition({ onFocus: true });
   const [foundNothing, setFoundNothing] = useState(false);
   const awaitsFix = useRef(false);
 

@@ -1,4 +1,4 @@
-import { idSchema, pointSchema } from '@tidyround/core';
+import { idSchema, pointSchema, reportedStatusSchema } from '@tidyround/core';
 import { z } from 'zod';
 
 const placeSchema = z.object({
@@ -8,6 +8,8 @@ const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+export const NEW_SPOT_DRAFT_KEY = 'new-spot-draft';
+
 export const draftSchema = z.object({
   /** The report's id, so that sending the draft twice posts it once. */
   id: idSchema,
@@ -15,6 +17,8 @@ export const draftSchema = z.object({
   text: z.string(),
   photo: z.string().nullable(),
   isPublic: z.boolean(),
+  /** Chosen while adding the report to a match. A new spot always has trash. */
+  status_reported: reportedStatusSchema.nullish(),
 });
 export type NewSpotDraft = z.infer<typeof draftSchema>;
 

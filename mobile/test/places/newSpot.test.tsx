@@ -175,3 +175,34 @@ test('a kill between queueing a report and clearing its draft neither repeats it
   await press('Back');
   expect(await screen.findByText('2 waiting to send')).toBeOnTheScreen();
 });
+
+test('what was written for the wrong match goes along to the right one, or to a new spot', async () => {
+  const gate = sampleSpot({ ...movedBy(HERE, { east: 20 }), description: 'At the gate' });
+  await renderOutdoors({ spots: [bench, gate] });
+  await startAtDevice();
+  await press(/Behind the bench.*add to this spot/);
+  fireEvent.changeText(await screen.findByLabelText('Note (optional)'), 'Two bags of cans');
+  await press('Cleared');
+  await press(/^Take a photo/);
+  await press(/^No number plates/);
+  await press('Use photo');
+  await screen.findByText('Photo attached');
+
+  await press('Back');
+  await press(/At the gate.*add to this spot/);
+  expect(await screen.findByLabelText('Note (optional)')).toHaveDisplayValue('Two bags of cans');
+  expect(screen.getByLabelText('Cleared')).toBeChecked();
+
+  await press('Back');
+  await press("It's a different place");
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Two bags of cans');
+  expect(screen.getByText('Photo attached')).toBeOnTheScreen();
+});
+
+test('a pin is no longer called "your position" after a walk with the phone put away', async () => {
+  const { device } = await renderOutdoors();
+  await startAtDevice();
+  device.location.result = fixAt(EAST);
+  await act(async () => device.lifecycle.returnToApp());
+  expect(await screen.findByText('300 m from you')).toBeOnTheScreen();
+});
