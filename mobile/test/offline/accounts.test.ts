@@ -2,7 +2,7 @@ import { HOUR_MS } from '@tidyround/core';
 import { useServer } from '../../../server/test/support';
 import { changeSettings } from '../../src/store/settings';
 import { createProfile } from '../../src/store/signIn';
-import { forgetAccount, signOut } from '../../src/store/signOut';
+import { expireSignIn, forgetAccount, signOut } from '../../src/store/signOut';
 import { storeValue } from '../../src/store/values';
 import { answer, freePlace, lost, REGION_ID, setScene, startPhone, type Phone } from './phone';
 
@@ -128,4 +128,55 @@ test('a username whose reply was lost is still taken up, and a new phone skips S
   const newPhone = await startPhone(server);
   await newPhone.signIn('newcomer@example.org');
   expect(newPhone.state().settings).toMatchObject(choices);
+});
+
+test("leaving a wrong address after an expired sign-in keeps the account's drafts", async () => {
+  const { phone, user } = await usedPhone();
+  const { draft } = phone.state().values;
+  await phone.run(expireSignIn());
+  await phone.setOnline(true);
+
+  await phone.signIn('other-address@example.org');
+  await phone.run(signOut());
+  await phone.signIn(user.email);
+
+  expect(phone.state().values).toEqual({ draft });
+  expect(phone.device.files.namesIn('outbox')).toEqual([draft.photo]);
+});
+
+test('a sign-out holds even if the keychain keeps the tokens', async () => {
+  const { phone } = await setScene(server, { online: false });
+  phone.device.vault.clear = lost;
+
+  await phone.run(signOut());
+  await phone.setOnline(true);
+  await phone.restart();
+  await phone.settle();
+
+  expect(phone.state().account.signedIn).toBe(false);
+});
+
+describe('when the keychain cannot be read at a start without signal', () => {
+  async function reportRegardless(failures: number) {
+    const { phone, user } = await setScene(server, { online: false });
+    const { read } = phone.device.vault;
+    phone.device.vault.read = () => (failures-- > 0 ? lost() : read());
+    await phone.restart();
+    await phone.place();
+    await phone.setOnline(true);
+    await phone.returnAfter();
+    return { phone, user };
+  }
+
+  test('reports are taken, and go out once it can be', async () => {
+    const { phone } = await reportRegardless(1);
+    expect(phone.state().account.profile.points_total).toBe(10);
+  });
+
+  test('and never recovers, a new sign-in is asked for once there is signal', async () => {
+    const { phone, user } = await reportRegardless(Infinity);
+    expect(phone.state().account).toMatchObject({ signedIn: false, expired: true });
+    await phone.signIn(user.email);
+    expect(phone.state().account.profile.points_total).toBe(10);
+  });
 });

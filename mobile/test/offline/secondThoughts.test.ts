@@ -2,7 +2,7 @@ import { DAY_MS } from '@tidyround/core';
 import { useServer } from '../../../server/test/support';
 import { discard, edit } from '../../src/offline/commands';
 import { editingChanged } from '../../src/offline/outbox';
-import { lost, setScene } from './phone';
+import { clearLine, lost, setScene } from './phone';
 
 const server = useServer();
 
@@ -100,4 +100,17 @@ test('discarding a queued spot takes its updates, and troubles the server with n
 
   expect(phone.state().outbox.items).toEqual({});
   expect(phone.requests.filter(name => !name.startsWith('GET'))).toEqual([]);
+});
+
+test("a proxy's own 404 page is not taken for the server's word that a report is gone", async () => {
+  const { phone, id, arrive, posted } = await sentIntoSilence();
+  await arrive();
+  await phone.run(discard(id));
+
+  phone.network = async () => ({ status: 404, headers: {}, data: '404 page not found' });
+  await phone.setOnline(true);
+  phone.network = clearLine;
+  await phone.returnAfter();
+
+  expect(await posted()).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, movedBy } from '@tidyround/core';
 import { useServer } from '../../../server/test/support';
 import { edit, joinSpot, keepSeparate, retry } from '../../src/offline/commands';
+import { selectForecasts } from '../../src/offline/shown';
 import { answer, clearLine, freePlace, lost, setScene } from './phone';
 
 const server = useServer();
@@ -211,4 +212,18 @@ test('two reports made seconds apart keep their order when the first is slow to 
     status: 'cleared',
     update_count: 3,
   });
+});
+
+test('a report made after the clock was set back still shows as the latest', async () => {
+  const { phone, user } = await setScene(server, OFFLINE);
+  const id = await phone.place();
+  await phone.setOnline(true);
+  await phone.setOnline(false);
+
+  phone.clockErrorMs = -HOUR_MS;
+  await phone.revisit(id, 'cleared');
+  expect(selectForecasts(phone.state())[id].spot.status).toBe('cleared');
+
+  await phone.setOnline(true);
+  expect((await user.get(`/spots/${id}`)).spot.status).toBe('cleared');
 });
