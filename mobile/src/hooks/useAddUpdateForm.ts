@@ -33,7 +33,7 @@ export function useAddUpdateForm(
   function startOver() {
     reset(BLANK_FORM);
     draft.save(BLANK_FORM);
-    setResumedFrom(null);
+    setResumedFrom(undefined);
   }
 
   function showSpot() {

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { type ApiFailure, toFailure } from './loadable';
+import { type ApiFailure, toFailure } from '../lib/failure';
 
 /** Runs one action at a time, so a double tap does it once, and keeps why the last one failed. */
 export function useAttempt() {

@@ -1,21 +1,20 @@
 import type { ScreenProps } from '../navigation/routes';
 import { toCandidates } from '../places/candidates';
-import { toFailure } from './loadable';
 import { useOutbox, useOutboxItem } from './useOutbox';
-import { useToast } from './useToast';
+import { useFailureToast } from './useToast';
 
 /** A report that the server held back because spots stand within 25 m, and its two ways on. */
 export function useDuplicateChoice({ route, navigation }: ScreenProps<'DuplicateChoice'>) {
   const { itemId } = route.params;
   const item = useOutboxItem(itemId);
   const { joinSpot, keepSeparate } = useOutbox();
-  const toast = useToast();
+  const showFailure = useFailureToast();
 
   async function endOn(spotId: string, stored: Promise<unknown>) {
     try {
       await stored;
     } catch (caught) {
-      return toast(toFailure(caught).message, 'error');
+      return showFailure(caught);
     }
     if (navigation.isFocused()) navigation.popTo('SpotDetail', { spotId });
   }

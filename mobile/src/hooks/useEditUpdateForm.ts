@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type Update, updateText } from '@tidyround/core';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { toFailure } from './loadable';
+import { useAttempt } from './useAttempt';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useToast } from './useToast';
 import { useUpdateCommands } from './useUpdate';
@@ -10,24 +10,20 @@ import { useUpdateCommands } from './useUpdate';
 export function useEditUpdateForm(update: Update) {
   const { editText } = useUpdateCommands();
   const toast = useToast();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ text: updateText[update.kind] })),
     defaultValues: { text: update.text },
   });
-  const { isDirty, isSubmitting, errors } = formState;
-  const leave = useLeaveGuard(isDirty, 'The update stays as it was.');
+  const { run, busy, failure } = useAttempt();
+  const leave = useLeaveGuard(formState.isDirty, 'The update stays as it was.');
 
   const save = handleSubmit(async ({ text }) => {
-    try {
-      if (text !== update.text) {
-        await editText(update.id, text);
-        toast('Update saved');
-      }
-      leave();
-    } catch (caught) {
-      setError('root', { message: toFailure(caught).message });
+    if (text !== update.text) {
+      await editText(update.id, text);
+      toast('Update saved');
     }
+    leave();
   });
 
-  return { control, save, isSaving: isSubmitting, failure: errors.root?.message };
+  return { control, save: () => run(save), isSaving: busy, failure: failure?.message };
 }

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { complaintSchema, type FlagTarget } from '@tidyround/core';
 import { useForm } from 'react-hook-form';
+import { toFailure } from '../lib/failure';
 import { moderationApi } from '../lib/moderation';
-import { toFailure } from './loadable';
 import { useToast } from './useToast';
 
 export function useFlagForm({ target_type, target_id }: FlagTarget, onSent: () => void) {

@@ -2,10 +2,9 @@ import { type Guild, heirOf, invitationText, type MyGuild, type Person } from '@
 import { useState } from 'react';
 import { useDevice } from '../device/context';
 import { guildsApi } from '../lib/guilds';
-import { toFailure } from './loadable';
 import { useAccount } from './useAccount';
 import { type Question, useConfirm } from './useConfirm';
-import { useToast } from './useToast';
+import { useFailureToast, useToast } from './useToast';
 
 interface Call<Reply> {
   unwrap(): Promise<Reply>;
@@ -17,11 +16,6 @@ function whatLeavingDoes(guild: Guild, isOwner: boolean): string {
     return 'You are its only member, so the guild will end and leave this month’s ranking.';
   const points = 'The points you earned for the guild stay with it, and your own total is kept.';
   return isOwner ? `${heir.username} will become the owner. ${points}` : points;
-}
-
-function useFailureToast() {
-  const toast = useToast();
-  return (caught: unknown) => toast(toFailure(caught).message, 'error');
 }
 
 /** What a member can do to their guild. Each change says first what will happen. */

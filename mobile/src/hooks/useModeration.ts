@@ -1,9 +1,9 @@
 import type { FlaggedTarget, ModerationAction } from '@tidyround/core';
 import { moderationApi } from '../lib/moderation';
 import { describeAction } from '../text/moderation';
-import { toFailure, usePaged } from './loadable';
+import { usePaged } from './loadable';
 import { useConfirm } from './useConfirm';
-import { useToast } from './useToast';
+import { useFailureToast, useToast } from './useToast';
 
 /** Other moderators work on the same lists. */
 const ALWAYS_FRESH = { refetchOnMountOrArgChange: true };
@@ -23,6 +23,7 @@ export function useModerate(target: PreviewedTarget) {
   const [send, { isLoading, originalArgs }] = moderationApi.useModerateMutation();
   const confirm = useConfirm();
   const toast = useToast();
+  const showFailure = useFailureToast();
 
   const confirmSuspension = () =>
     confirm({
@@ -36,7 +37,7 @@ export function useModerate(target: PreviewedTarget) {
   async function act(action: ModerationAction) {
     if (action === 'suspend' && !(await confirmSuspension())) return;
     const { error } = await send({ target_type, target_id, action });
-    if (error) toast(toFailure(error).message, 'error');
+    if (error) showFailure(error);
     else toast(describeAction(action, target_type));
   }
 

@@ -3,7 +3,7 @@ import { newSpotRequest } from '@tidyround/core';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
-import { toFailure } from './loadable';
+import { useAttempt } from './useAttempt';
 import type { NewSpotFlow } from './useNewSpot';
 
 const detailsSchema = z.object({
@@ -12,14 +12,12 @@ const detailsSchema = z.object({
 });
 
 export function useNewSpotForm({ draft, change, submit }: NewSpotFlow) {
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(detailsSchema),
     defaultValues: { text: draft.text, isPublic: draft.isPublic },
   });
   const { field, fieldState } = useController({ control, name: 'isPublic' });
-  const validateAndSubmit = handleSubmit(() =>
-    submit().catch(caught => setError('root', { message: toFailure(caught).message })),
-  );
+  const { run, failure } = useAttempt();
 
   return {
     control,
@@ -31,10 +29,10 @@ export function useNewSpotForm({ draft, change, submit }: NewSpotFlow) {
         void change({ isPublic });
       },
     },
-    failure: formState.errors.root?.message,
+    failure: failure?.message,
     send() {
       Keyboard.dismiss();
-      return validateAndSubmit();
+      return run(handleSubmit(submit));
     },
   };
 }

@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { useDevice } from '../device/context';
 import { deleteQuestion } from '../history/deletion';
 import type { ShownUpdate } from '../offline/shown';
-import { toFailure } from './loadable';
 import { useConfirm } from './useConfirm';
 import { useOutboxActions } from './useOutboxActions';
-import { useToast } from './useToast';
+import { useFailureToast, useToast } from './useToast';
 import { useUpdateCommands } from './useUpdate';
 
 type Own = Pick<ShownUpdate, 'id' | 'created_at' | 'pending'>;
@@ -20,6 +19,7 @@ export function useUpdateActions() {
   const { discard } = useOutboxActions();
   const confirm = useConfirm();
   const toast = useToast();
+  const showFailure = useFailureToast();
   const [busyId, setBusyId] = useState<string | null>(null);
 
   function canEdit(update: Own): boolean {
@@ -40,7 +40,7 @@ export function useUpdateActions() {
       await commands.remove(update.id);
       toast('Update deleted');
     } catch (caught) {
-      toast(toFailure(caught).message, 'error');
+      showFailure(caught);
     } finally {
       setBusyId(null);
     }

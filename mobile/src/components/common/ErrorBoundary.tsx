@@ -20,13 +20,13 @@ function Stopped({ onRetry }: { onRetry(): void }) {
 
 /** Starts its children afresh after an error that would otherwise close the app. */
 export class ErrorBoundary extends Component<{ children: ReactNode }> {
-  state = { hasFailed: false };
+  override state = { hasFailed: false };
 
   static getDerivedStateFromError() {
     return { hasFailed: true };
   }
 
-  render() {
+  override render() {
     if (!this.state.hasFailed) return this.props.children;
     return <Stopped onRetry={() => this.setState({ hasFailed: false })} />;
   }
