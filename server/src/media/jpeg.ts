@@ -9,11 +9,13 @@ const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const THUMB_EDGE_PX = 480;
 
 // No image is decoded twice, so sharp's cache would only hold memory. glibc would hold the freed
-// pixels too, once for each thread, which is why `npm start` sets MALLOC_MMAP_THRESHOLD_.
+// pixels too, once for each thread, which is why `npm start` sets the two MALLOC_ variables.
 sharp.cache(false);
+sharp.concurrency(1);
 
-/** A progressive JPEG is held whole while it decodes: allow two at a time, or one large one. */
-const decoding = new Semaphore(PHOTO.maxPixels);
+/** An ordinary JPEG decodes strip by strip. A progressive one is held whole, so it goes alone. */
+const DECODERS = 2;
+const decoding = new Semaphore(DECODERS);
 
 function refuseFile(): never {
   throw new Refusal(415, 'not_a_jpeg', 'The photo must be a complete JPEG file.');
@@ -33,8 +35,7 @@ export async function cleanJpeg(upload: Buffer): Promise<Renditions> {
     refuseFile();
   }
   const header = await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseFile);
-  const pixels = header.width * header.height;
-  if (pixels > PHOTO.maxPixels) {
+  if (header.width * header.height > PHOTO.maxPixels) {
     const megapixels = PHOTO.maxPixels / 1e6;
     throw new Refusal(413, 'too_large', `A photo can have at most ${megapixels} megapixels.`);
   }
@@ -43,6 +44,6 @@ export async function cleanJpeg(upload: Buffer): Promise<Renditions> {
       const full = await fitWithin(upload, PHOTO.maxEdgePx).catch(refuseFile);
       return { full, thumb: await fitWithin(full, THUMB_EDGE_PX) };
     },
-    Math.max(pixels, PHOTO.maxPixels / 2),
+    header.isProgressive ? DECODERS : 1,
   );
 }
