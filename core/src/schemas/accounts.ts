@@ -78,7 +78,6 @@ export const newProfileRequest = z.object({
   username: usernameSchema,
   is_adult_confirmed: z.literal(true, 'Tidyround is for adults aged 18 and over'),
 });
-export type NewProfileRequest = z.infer<typeof newProfileRequest>;
 
 export const profileChanges = profileSchema
   .pick({ region_id: true, location_mode: true })

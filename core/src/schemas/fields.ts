@@ -43,4 +43,3 @@ export const pageQuery = z.object({ cursor: storableString.max(200).optional() }
 export const nextCursorSchema = z.string().nullable();
 
 export const errorReply = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
-export type ErrorReply = z.infer<typeof errorReply>;

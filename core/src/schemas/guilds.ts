@@ -19,7 +19,6 @@ export const guildNameSchema = typedText(GUILD_NAME_LENGTH)
   .refine(name => plainText(name).replace(BLANKS, '') !== '', 'Use characters that can be seen');
 
 export const guildNameRequest = z.object({ name: guildNameSchema });
-export type GuildNameRequest = z.infer<typeof guildNameRequest>;
 
 export const inviteRequest = z.object({
   code: storableString
@@ -62,7 +61,6 @@ export const guildPreviewReply = z.object({ name: z.string(), member_count: coun
 export type GuildPreview = z.infer<typeof guildPreviewReply>;
 
 const monthResultSchema = standingSchema.extend({ month: monthSchema });
-export type MonthResult = z.infer<typeof monthResultSchema>;
 
 export const guildMonthReply = monthResultSchema.extend({
   above: z

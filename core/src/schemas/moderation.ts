@@ -32,7 +32,6 @@ export const complaintSchema = z
     path: ['note'],
     message: 'Say what is wrong',
   });
-export type Complaint = z.infer<typeof complaintSchema>;
 
 export const flagRequest = complaintSchema.safeExtend(flagTargetSchema.shape);
 export type FlagRequest = z.infer<typeof flagRequest>;

@@ -5,4 +5,3 @@ export const photoQuery = z.object({ size: z.enum(['thumb', 'full']).default('fu
 export type PhotoSize = z.infer<typeof photoQuery>['size'];
 
 export const uploadReply = z.object({ photo_key: photoKeySchema });
-export type UploadReply = z.infer<typeof uploadReply>;

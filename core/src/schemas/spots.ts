@@ -64,7 +64,6 @@ export const postedReply = z.object({ spot: spotSchema, update: updateSchema });
 export type PostedReply = z.infer<typeof postedReply>;
 
 export const duplicateReply = errorReply.extend({ spots: z.array(spotSchema) });
-export type DuplicateReply = z.infer<typeof duplicateReply>;
 
 const RADIUS_RANGE = `The radius is above 0 and at most ${NEARBY_RADIUS_M} metres`;
 const radiusParam = numbersParam(1, RADIUS_RANGE)

@@ -1,13 +1,13 @@
-import { regionRoutes } from './regions';
-import { authRoutes } from './auth';
 import { accountDeletionRoutes } from './accountDeletion';
+import { authRoutes } from './auth';
 import { blockRoutes } from './blocks';
-import { moderationRoutes } from './moderation';
 import { guildRoutes } from './guilds';
+import { moderationRoutes } from './moderation';
 import { pageRoutes } from './pages';
 import { photoRoutes } from './photos';
 import { profileRoutes } from './profiles';
 import { rankingRoutes } from './rankings';
+import { regionRoutes } from './regions';
 import type { Route } from './route';
 import { savedRoutes } from './saved';
 import { spotRoutes } from './spots';

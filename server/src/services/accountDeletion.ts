@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import { eraseAccount, lockSpotsTouchedBy, waitForOtherDeletions } from '../db/accountDeletion';
+import { findAccount } from '../db/accounts';
 import { lockGuildOf } from '../db/guilds';
 import { inTransaction } from '../db/pool';
 import { leaveGuildAndRankings } from './guildMembership';
@@ -19,4 +20,16 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     await eraseAccount(tx, userId);
   });
   await removeDiscardedPhotos(context);
+}
+
+/** Also deletes an account that has no username yet. False when the address has no account. */
+export async function deleteAccountAt(context: Context, address: string): Promise<boolean> {
+  const account = await findAccount(context.db, address);
+  if (!account) return false;
+  if (account.has_profile) {
+    await deleteAccount(context, account.id);
+  } else {
+    await eraseAccount(context.db, account.id);
+  }
+  return true;
 }
