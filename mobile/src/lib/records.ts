@@ -52,7 +52,7 @@ export async function readRecords<Value>(
 ): Promise<Record<string, Value>> {
   const records: Record<string, Value> = {};
   await Promise.all(
-    (await storage.keys().catch(() => [])).map(async key => {
+    (await storage.keys()).map(async key => {
       const value = decode(await storage.get(key).catch(() => null));
       if (value !== undefined) records[key] = value;
     }),

@@ -12,15 +12,18 @@ interface Props {
 /** Shows its children once what the phone has stored is loaded. It never waits for the network. */
 export function StoreProvider({ services, children }: Props) {
   const [loaded, setLoaded] = useState<AppStore>();
+  const [failure, setFailure] = useState<Error>();
 
   useEffect(() => {
     const store = createStore(services);
     const life = new AbortController();
-    void runStore(store, life.signal).then(() => {
+    runStore(store, life.signal).then(() => {
       if (!life.signal.aborted) setLoaded(store);
-    });
+    }, setFailure);
     return () => life.abort();
   }, [services]);
 
+  // Opening without what is stored would say that everything is sent, and overwrite the drafts.
+  if (failure) throw failure;
   return loaded ? <Provider store={loaded}>{children}</Provider> : null;
 }

@@ -11,6 +11,7 @@ const signInFormat = recordFormat(signInSchema);
 type SignIn = z.infer<typeof signInSchema>;
 
 export interface KeptCredentials extends Credentials {
+  /** Rejects when the keychain cannot be read. */
   restore(): Promise<SignIn | null>;
   /** Starts another sign-in, or ends this one. */
   replace(signIn: SignIn | null): Promise<void>;
@@ -37,7 +38,7 @@ export function keepCredentials(vault: TokenVault): KeptCredentials {
       return keep(signIn);
     },
     async restore() {
-      current = signInFormat.decode(await vault.read().catch(() => null)) ?? null;
+      current = signInFormat.decode(await vault.read()) ?? null;
       return current;
     },
   };

@@ -10,7 +10,7 @@ import { PROFILE_KEY, profileFormat, withAccountStorage } from './account';
 import { followConnection } from './connection';
 import { startJobs, type Job } from './jobs';
 import { storeSettings, syncSettings } from './settings';
-import { restoreSignIn } from './signIn';
+import { recoverTokens, restoreSignIn } from './signIn';
 import type { AppStore } from './types';
 
 /** Keeps the profile and its recent points current, whichever screen is open. */
@@ -27,7 +27,7 @@ const followProfile: Job = ({ dispatch, watch, onStop }) => {
   );
 };
 
-const ACCOUNT_JOBS = [sendOutbox, followProfile, syncSettings, storeCache, prefetch];
+const ACCOUNT_JOBS = [recoverTokens, sendOutbox, followProfile, syncSettings, storeCache, prefetch];
 
 /** Loads what is stored, then runs the background jobs until `signal` aborts. */
 export async function runStore(store: AppStore, signal: AbortSignal): Promise<void> {

@@ -6,6 +6,7 @@ import {
   type Tokens,
   type VerifyRequest,
 } from '@tidyround/core';
+import { api } from '../lib/api';
 import { readCache } from '../offline/cacheStorage';
 import { readOutbox } from '../offline/outboxStorage';
 import { trimPhotoCache } from '../offline/photoFiles';
@@ -17,7 +18,10 @@ import {
   storageOf,
   usernameNeeded,
 } from './account';
+import { selectReachable } from './connection';
+import type { Job } from './jobs';
 import { SETTINGS_KEY, settingsChanged, settingsFormat } from './settings';
+import { expireSignIn } from './signOut';
 import type { Thunk } from './types';
 import { readValues } from './values';
 
@@ -62,27 +66,47 @@ function recoverProfile(): Thunk<Promise<boolean>> {
   };
 }
 
-/** Picks up where the app left off, from storage alone. */
+/** Picks up where the app left off, from storage alone. Rejects if that cannot be read. */
 export function restoreSignIn(): Thunk {
   return async (dispatch, _, { storage, credentials }) => {
-    const stored = await storage.get(SETTINGS_KEY).catch(() => undefined);
+    const stored = await storage.get(SETTINGS_KEY);
     // No settings means a first run, and the keychain can outlive an uninstall.
     if (stored === null) return credentials.replace(null);
     const settings = settingsFormat.decode(stored);
     if (settings) dispatch(settingsChanged(settings));
 
-    const signIn = await credentials.restore();
+    // Taking a report needs no token, so the account opens even if the keychain does not.
+    const signIn = await credentials
+      .restore()
+      .catch(() => (settings?.account_id ? settings : null));
     if (!signIn) {
       if (settings?.account_id) dispatch(accountClosed({ expired: true }));
       return;
     }
-    const account = signIn.account_id ? storageOf(storage, signIn.account_id) : undefined;
-    const profile = profileFormat.decode(await account?.get(PROFILE_KEY).catch(() => null));
+    const accountId = signIn.account_id;
+    const wasSignedOut = accountId && settings && settings.account_id !== accountId;
+    if (wasSignedOut) return credentials.replace(null);
+
+    const profile = profileFormat.decode(
+      accountId && (await storageOf(storage, accountId).get(PROFILE_KEY)),
+    );
     if (profile) return dispatch(openAccount(profile));
     dispatch(usernameNeeded());
     void dispatch(recoverProfile());
   };
 }
+
+/** For an account that opened without its tokens: reads them again once they are of use. */
+export const recoverTokens: Job = ({ dispatch, credentials, watch, signal }) => {
+  if (credentials.tokens()) return;
+  watch(selectReachable, async isReachable => {
+    if (!isReachable || credentials.tokens()) return;
+    const signIn = await credentials.restore().catch(() => null);
+    if (signal.aborted) return;
+    if (signIn) dispatch(api.internalActions.onOnline());
+    else await dispatch(expireSignIn());
+  });
+};
 
 export function requestCode(data: CodeRequest): Thunk {
   return (_, __, { client }) => client.request({ method: 'post', url: '/auth/code', data });

@@ -42,9 +42,12 @@ export function forgetAccount(): Thunk {
 
 /** Works without signal. Only unsent reports stay, for when the same account signs in again. */
 export function signOut(): Thunk {
-  return (dispatch, _, { client, credentials }) => {
+  return (dispatch, getState, { client, credentials }) => {
     const data = { refresh_token: credentials.tokens()?.refresh_token };
     client.request({ method: 'post', url: '/auth/sign-out', data }).catch(() => {});
+    const { account, settings } = getState();
+    // Before a username is chosen, what the phone holds belongs to an earlier, expired sign-in.
+    if (!account.profile && settings.account_id) return dispatch(expireSignIn());
     return dispatch(leaveAccount({ keepUnsent: true }));
   };
 }
