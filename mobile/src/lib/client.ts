@@ -34,9 +34,9 @@ export interface Client {
   isServerUp(): Promise<boolean>;
 }
 
-/** A hotspot's login page, or a reply that was cut short, arrives as text with a good status. */
+/** The server never answers in text. A hotspot's or a proxy's page, or a reply cut short, is text. */
 function isGarbled({ status, data }: AxiosResponse): boolean {
-  return status < 400 && typeof data === 'string' && data !== '';
+  return status < 500 && typeof data === 'string' && data !== '';
 }
 
 function bodyOf(reply: AxiosResponse) {

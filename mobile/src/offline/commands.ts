@@ -26,14 +26,14 @@ export const ONLY_TEXT = localFailure(
 );
 
 function queue(report: UpdateReport, place: Place | null): Thunk<Promise<string>> {
-  return (dispatch, getState, { clock }) =>
+  return (dispatch, getState, { clock, stamp }) =>
     dispatch(
       changeOutbox(async outbox => {
         if (wasQueued(getState().outbox, report.id)) return report.id;
         await outbox.put({
           ...WAITING,
           id: report.id,
-          order: (selectQueue(getState()).at(-1)?.order ?? 0) + 1,
+          order: Math.max(stamp(), (selectQueue(getState()).at(-1)?.order ?? 0) + 1),
           spot_id: followSpot(getState().outbox, report.spot_id),
           place,
           status_reported: report.status_reported,

@@ -18,7 +18,7 @@ export type Place = z.infer<typeof placeSchema>;
 const itemSchema = z.object({
   /** The update's id on the server. A new spot shares it. */
   id: z.string(),
-  /** Its place in the queue, which a change of the phone's clock cannot upset. */
+  /** Orders it in the queue and against replies, even if the phone's clock is set back. */
   order: z.number(),
   spot_id: z.string(),
   /** Null for an update to a spot. */

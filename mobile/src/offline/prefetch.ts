@@ -76,7 +76,7 @@ export const prefetch: Job = tools => {
   const run = oneAtATime(async () => {
     const regionId = selectRegionToFetch(getState());
     const at = clock.now().getTime();
-    if (!regionId || (regionId === last.regionId && at - last.at < EVERY_MS)) return;
+    if (!regionId || (regionId === last.regionId && Math.abs(at - last.at) < EVERY_MS)) return;
     await fetchAll(tools, regionId).then(
       () => (last = { regionId, at }),
       () => {},

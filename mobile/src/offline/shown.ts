@@ -79,7 +79,7 @@ function forecast(
   const entries = items.map(item => {
     const entry = entryOf(item, author);
     // Queued after the server's last word, it is the newest whatever the two clocks say.
-    if (Date.parse(item.queued_at) >= (known?.at ?? 0) && item.queued_at < state.last_update_at) {
+    if (item.order > (known?.at ?? 0) && item.queued_at < state.last_update_at) {
       entry.observed_at = entry.created_at = state.last_update_at;
     }
     const isCounted = item.delivery === 'posted' || onServer.has(item.id);
