@@ -1,9 +1,10 @@
 import { blocksReply, type Person } from '@tidyround/core';
 import { useCallback, useEffect } from 'react';
 import { moderationApi } from '../lib/moderation';
-import { toFailure, toLoadable, type Loadable } from './loadable';
+import { useAppDispatch } from '../store/hooks';
+import { toLoadable, type Loadable } from './loadable';
 import { useStoredValue } from './useStoredValue';
-import { useToast } from './useToast';
+import { useFailureToast, useToast } from './useToast';
 
 /** The list is kept on the phone, so that blocked people stay folded away without signal. */
 function useStoredBlocks() {
@@ -32,13 +33,34 @@ export function useBlockedUsers(): Loadable<Person[]> {
 export function useBlockCommand() {
   const [send, { isLoading: busy }] = moderationApi.useSetBlockedMutation();
   const toast = useToast();
+  const showFailure = useFailureToast();
+  const dispatch = useAppDispatch();
+  const [stored = [], store] = useStoredBlocks();
+
+  /** The signal may not last until the list has been read again. */
+  function showChange(person: Person, blocked: boolean) {
+    const changed = (users: Person[]) => [
+      ...(blocked ? [person] : []),
+      ...users.filter(user => user.id !== person.id),
+    ];
+    void store(changed(stored));
+    dispatch(
+      moderationApi.util.updateQueryData('blocks', undefined, reply => {
+        reply.users = changed(reply.users);
+      }),
+    );
+  }
 
   /** Says how it went in a toast, and resolves true if it worked. */
   async function setBlocked({ id, username }: Person, blocked: boolean) {
     const { error } = await send({ userId: id, blocked });
-    if (error) toast(toFailure(error).message, 'error');
-    else toast(`${blocked ? 'Blocked' : 'Unblocked'} ${username}`);
-    return !error;
+    if (error) {
+      showFailure(error);
+      return false;
+    }
+    showChange({ id, username }, blocked);
+    toast(`${blocked ? 'Blocked' : 'Unblocked'} ${username}`);
+    return true;
   }
 
   return { setBlocked, busy };

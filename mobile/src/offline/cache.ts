@@ -1,4 +1,4 @@
-import { createAction, createSlice, current, type Draft } from '@reduxjs/toolkit';
+import { createSlice, current, type Draft, type PayloadAction } from '@reduxjs/toolkit';
 import type { Spot, SpotDetail, SpotPage, Update } from '@tidyround/core';
 import type { Asked } from '../lib/api';
 import { spotsApi, type SpotSource } from '../lib/spots';
@@ -17,17 +17,8 @@ import {
 import { EMPTY_CACHE, withinLimits, type Cache } from './cacheTables';
 import { reportLanded } from './outbox';
 
-type At<Payload> = Payload & { at: number };
-
-export const listFetched = createAction<{ source: SpotSource; pages: (SpotPage & Asked)[] }>(
-  'cache/listFetched',
-);
-export const detailFetched = createAction<At<{ detail: SpotDetail }>>('cache/detailFetched');
-export const matchesFound = createAction<At<{ spots: Spot[] }>>('cache/matchesFound');
-export const spotGone = createAction<At<{ id: string }>>('cache/spotGone');
-export const savedChanged = createAction<At<{ id: string; saved: boolean }>>('cache/savedChanged');
-export const updateEdited = createAction<At<{ update: Update }>>('cache/updateEdited');
-export const updateDeleted = createAction<At<{ id: string }>>('cache/updateDeleted');
+type Dated<Payload> = PayloadAction<Payload & { at: number }>;
+type ListFetched = PayloadAction<{ source: SpotSource; pages: (SpotPage & Asked)[] }>;
 
 /** Changes scan whole tables, which is far quicker on plain objects than on drafts. */
 function change<Action>(apply: (cache: Cache, action: Action) => Cache) {
@@ -40,7 +31,26 @@ const { spotList, spotHistory, mapSpots } = spotsApi.endpoints;
 export const cacheSlice = createSlice({
   name: 'cache',
   initialState: EMPTY_CACHE,
-  reducers: {},
+  reducers: {
+    listFetched: change((cache, { payload }: ListFetched) =>
+      withList(cache, payload.source, payload.pages),
+    ),
+    detailFetched: change((cache, { payload }: Dated<{ detail: SpotDetail }>) =>
+      withDetail(cache, payload.detail, payload.at),
+    ),
+    matchesFound: change((cache, { payload }: Dated<{ spots: Spot[] }>) =>
+      withSpots(cache, payload.spots, payload.at),
+    ),
+    spotGone: change((cache, { payload }: Dated<{ id: string }>) =>
+      withSpotGone(cache, payload.id, payload.at),
+    ),
+    savedChanged: change((cache, { payload }: Dated<{ id: string; saved: boolean }>) =>
+      withSaved(cache, [payload.id], payload.saved, payload.at),
+    ),
+    updateChanged: change((cache, { payload }: Dated<{ id: string; update: Update | null }>) =>
+      withUpdate(cache, payload.id, payload.update, payload.at),
+    ),
+  },
   extraReducers: builder =>
     builder
       .addCase(accountOpened, (_, { payload }) => payload.cache)
@@ -48,34 +58,6 @@ export const cacheSlice = createSlice({
       .addCase(
         reportLanded,
         change((cache, { payload }) => withPosted(cache, payload, payload.at)),
-      )
-      .addCase(
-        listFetched,
-        change((cache, { payload }) => withList(cache, payload.source, payload.pages)),
-      )
-      .addCase(
-        detailFetched,
-        change((cache, { payload }) => withDetail(cache, payload.detail, payload.at)),
-      )
-      .addCase(
-        matchesFound,
-        change((cache, { payload }) => withSpots(cache, payload.spots, payload.at)),
-      )
-      .addCase(
-        spotGone,
-        change((cache, { payload }) => withSpotGone(cache, payload.id, payload.at)),
-      )
-      .addCase(
-        savedChanged,
-        change((cache, { payload }) => withSaved(cache, [payload.id], payload.saved, payload.at)),
-      )
-      .addCase(
-        updateEdited,
-        change((cache, { payload: { update, at } }) => withUpdate(cache, update.id, update, at)),
-      )
-      .addCase(
-        updateDeleted,
-        change((cache, { payload }) => withUpdate(cache, payload.id, null, payload.at)),
       )
       .addMatcher(
         spotList.matchFulfilled,
@@ -106,3 +88,6 @@ export const cacheSlice = createSlice({
         }
       }),
 });
+
+export const { listFetched, detailFetched, matchesFound, spotGone, savedChanged, updateChanged } =
+  cacheSlice.actions;

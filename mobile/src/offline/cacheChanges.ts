@@ -14,7 +14,7 @@ import type { SpotSource } from '../lib/spots';
 import { put, without, type Cache } from './cacheTables';
 import { knownSpots } from './known';
 import { isWithin, rankIn, reachOf } from './sources';
-import { inHistory, stateOf, stepWith, summaryOf } from './steps';
+import { inHistory, stateOf, stepWith, summaryOf, withEntry } from './steps';
 
 export function withSpots(cache: Cache, spots: readonly Spot[], at: number): Cache {
   // A distance holds for one position only, and no position is stored.
@@ -126,7 +126,7 @@ export function withUpdate(cache: Cache, id: string, update: Update | null, at: 
     value?.updates.some(each => each.id === id),
   )?.value;
   if (!detail) return cache;
-  const updates = detail.updates.flatMap(each => (each.id === id ? (update ?? []) : each));
+  const updates = withEntry(detail.updates, id, update);
   return updates.length === 0
     ? withSpotGone(cache, detail.spot.id, at)
     : withHistoryOf(cache, detail.spot.id, { ...detail, updates }, at);

@@ -41,3 +41,9 @@ export function inHistory<Entry extends Update>(updates: readonly Entry[], updat
   const newer = updates.filter(each => each.observed_at > update.observed_at);
   return [...newer, update, ...updates.slice(newer.length)];
 }
+
+/** `updates` with one of them changed, or with null left out. */
+export function withEntry(updates: readonly Update[], id: string, update: Update | null): Update[] {
+  if (!update) return updates.filter(each => each.id !== id);
+  return updates.map(each => (each.id === id ? { ...each, ...update } : each));
+}
