@@ -1,6 +1,7 @@
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OpenSheetsProvider } from './components/common/BehindSheets';
 import { ConfirmProvider } from './components/common/ConfirmProvider';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { ToastProvider } from './components/common/ToastProvider';
@@ -37,9 +38,11 @@ function ThemedApp() {
       <ErrorBoundary>
         <ToastProvider>
           <ConfirmProvider>
-            <FlagSheetProvider>
-              <RootStack />
-            </FlagSheetProvider>
+            <OpenSheetsProvider>
+              <FlagSheetProvider>
+                <RootStack />
+              </FlagSheetProvider>
+            </OpenSheetsProvider>
           </ConfirmProvider>
         </ToastProvider>
       </ErrorBoundary>

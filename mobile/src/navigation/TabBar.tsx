@@ -7,6 +7,7 @@ import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
+import { BehindSheets } from '../components/common/BehindSheets';
 import { Glyph } from '../components/common/Glyph';
 import { Tappable } from '../components/common/Tappable';
 import { radius, space } from '../styles/metrics';
@@ -25,7 +26,7 @@ const ICONS: Record<keyof TabRoutes, LucideIcon> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <BehindSheets role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const isOpen = index === state.index;
         return (
@@ -55,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           </Tappable>
         );
       })}
-    </View>
+    </BehindSheets>
   );
 }
 

@@ -6,6 +6,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { space } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
+import { BehindSheets } from './BehindSheets';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 export interface ScreenFrameProps extends TitleBarProps {
@@ -52,7 +53,7 @@ export function Screen({
         keyboardVerticalOffset={-insets.bottom}
         style={styles.fill}
       >
-        <View
+        <BehindSheets
           style={[
             styles.fill,
             {
@@ -83,7 +84,7 @@ export function Screen({
             <View style={styles.fill}>{children}</View>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </BehindSheets>
       </KeyboardAvoidingView>
       {overlay}
     </View>

@@ -12,6 +12,7 @@ import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { floating, radius, space } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
+import { useCoversScreen } from './BehindSheets';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 
@@ -47,6 +48,7 @@ export function Sheet({ title, modeless, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useScreenInsets();
   useBackButton(onClose);
+  useCoversScreen(!modeless);
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={styles.layer}>
