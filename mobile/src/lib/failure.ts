@@ -12,6 +12,8 @@ export interface ApiFailure {
   retryAfterS?: number;
   /** The matches of a `duplicate_spot` refusal. */
   spots?: Spot[];
+  /** Of a `wrong_code` refusal. */
+  attemptsLeft?: number;
 }
 
 export function localFailure(code: string, message: string): ApiFailure {
@@ -28,7 +30,10 @@ export const GONE: ApiFailure = {
   message: 'This is no longer here.',
 };
 
-const refusalBody = errorReply.extend({ spots: z.array(spotSchema).optional() });
+const refusalBody = errorReply.extend({
+  spots: z.array(spotSchema).optional(),
+  attempts_left: z.number().optional(),
+});
 
 export function failureOfReply({ status, data, headers }: AxiosResponse<unknown>): ApiFailure {
   const body = refusalBody.safeParse(data).data;
@@ -38,6 +43,7 @@ export function failureOfReply({ status, data, headers }: AxiosResponse<unknown>
     message: body?.error.message ?? 'The server had a problem. Try again in a moment.',
     retryAfterS: Number(headers['retry-after']) || undefined,
     spots: body?.spots,
+    attemptsLeft: body?.attempts_left,
   };
 }
 

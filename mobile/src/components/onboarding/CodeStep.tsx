@@ -8,10 +8,12 @@ import { Greeting } from './Greeting';
 
 export function CodeStep({ sentTo, onBack }: { sentTo: CodeRequest; onBack(): void }) {
   const form = useCodeForm(sentTo);
+  const signIn = { label: 'Sign in', onPress: form.submit };
+  const sendAgain = { label: 'Send a new code', onPress: form.sendAgain };
   return (
     <Screen
       onBack={onBack}
-      footer={<Button label="Sign in" busy={form.busy} onPress={form.submit} />}
+      footer={<Button busy={form.busy} {...(form.isSpent ? sendAgain : signIn)} />}
     >
       <Greeting
         title="Enter your code"
@@ -29,12 +31,7 @@ export function CodeStep({ sentTo, onBack }: { sentTo: CodeRequest; onBack(): vo
           onSubmitEditing={form.submit}
           style={styles.code}
         />
-        <Button
-          variant="link"
-          label="Send a new code"
-          disabled={form.busy}
-          onPress={form.sendAgain}
-        />
+        {!form.isSpent && <Button variant="link" disabled={form.busy} {...sendAgain} />}
       </Greeting>
     </Screen>
   );
