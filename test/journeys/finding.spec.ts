@@ -49,6 +49,18 @@ test('the map previews a spot, parts two on one point, and follows the region an
   await expect(sheet).toContainText('On the footbridge');
   await phone.tap('Has trash, Under the footbridge');
   await expect(entries(phone)).toContainText('Under the footbridge');
+
+  await test.step('a history leads to its pin, and the same region frames the map again', async () => {
+    const brook = phone.button(/^Has trash spot/);
+    await phone.tap('Show on map');
+    await expect(phone.button('2 spots')).toBeInViewport();
+    await expect(brook).not.toBeInViewport();
+    await phone.tap('Region: Greater London');
+    await page.getByRole('textbox').fill('greater london');
+    await phone.expectAccessible();
+    await phone.tap(/^Greater London/);
+    await expect(phone.button('3 spots')).toBeInViewport();
+  });
 });
 
 test("a wide view counts every spot in the server's clusters, and taps zoom in to the pins", async ({

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { boundsContain, type Point } from '@tidyround/core';
+import { type Bounds, boundsContain, type Point } from '@tidyround/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { shouldFollow, streetInView, walkingView, WORLD } from '../places/framing';
 import { useChosenRegion } from './useChosenRegion';
+import { useMapRequests } from './useMapRequests';
 import { useOnline } from './useOnline';
 import { usePosition } from './usePosition';
 import { useRegionLookup } from './useRegionAt';
@@ -35,12 +36,17 @@ export function useHomeMap() {
     if (canMove && position) follow(position);
   }, [canMove, position]);
 
+  function frame(bounds: Bounds) {
+    preview.close();
+    map.show(bounds);
+  }
+  useMapRequests(canMove, frame);
+
   const framedRegionId = useRef(region?.id);
   const frameRegion = useEffectEvent(() => {
     if (!region || region.id === framedRegionId.current) return;
     framedRegionId.current = region.id;
-    preview.close();
-    map.show(region.bounds);
+    frame(region.bounds);
   });
   useEffect(() => {
     if (canMove) frameRegion();

@@ -1,9 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Point } from '@tidyround/core';
+import type { Bounds, Point } from '@tidyround/core';
 
 export type TabRoutes = {
-  Home: undefined;
+  /** `frame` asks the map to move there, once. */
+  Home: { frame?: Bounds } | undefined;
   Saved: undefined;
   Community: undefined;
   Guild: undefined;
@@ -16,7 +17,7 @@ export type StackRoutes = {
   Username: undefined;
   Setup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  RegionPicker: undefined;
+  RegionPicker: { fromMap?: boolean } | undefined;
   SpotList: { scope: 'nearby' | 'region' };
   NewSpot: { around?: Point } | undefined;
   DuplicateChoice: { itemId: string };

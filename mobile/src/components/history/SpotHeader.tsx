@@ -1,11 +1,10 @@
-import { displayStatus, formatCoordinates } from '@tidyround/core';
-import { regionById } from '@tidyround/core/regions';
+import { displayStatus } from '@tidyround/core';
 import { StyleSheet } from 'react-native';
 import { lastCheckOf, storyOf } from '../../history/story';
 import { useNow } from '../../hooks/useNow';
 import { useSpotContent } from '../../hooks/useSpotContent';
-import type { PendingState, SpotHistory } from '../../offline/shown';
-import { formatDate } from '../../text/dates';
+import type { PendingState } from '../../offline/item';
+import type { SpotHistory } from '../../offline/shown';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
@@ -13,6 +12,7 @@ import { Column, Row } from '../common/Layout';
 import { StatusBadge } from '../common/StatusBadge';
 import { PhotoButton } from '../photos/PhotoButton';
 import { PeriodStrip } from './PeriodStrip';
+import { SpotPlace } from './SpotPlace';
 
 /** On a small phone the pending entry itself is below the fold. */
 const PENDING_LINES: Record<PendingState, string> = {
@@ -25,7 +25,6 @@ const PENDING_LINES: Record<PendingState, string> = {
 export function SpotHeader({ history: { spot, summary } }: { history: SpotHistory }) {
   const now = useNow();
   const { description, photo } = useSpotContent(spot);
-  const place = [regionById(spot.region_id)?.name, formatCoordinates(spot)];
   return (
     <>
       {spot.hidden && (
@@ -52,14 +51,7 @@ export function SpotHeader({ history: { spot, summary } }: { history: SpotHistor
             {description}
           </AppText>
         ) : null}
-        <Column gap="none">
-          <AppText variant="secondary" selectable>
-            {place.filter(Boolean).join(' · ')}
-          </AppText>
-          {!spot.pinOnly && (
-            <AppText variant="secondary">{`Created ${formatDate(spot.created_at, now)}`}</AppText>
-          )}
-        </Column>
+        <SpotPlace spot={spot} now={now} />
       </Column>
       {summary && spot.update_count > 0 && (
         <Card style={styles.story}>

@@ -14,7 +14,7 @@ export function RegionChip({ flat }: { flat?: boolean }) {
       endIcon={ChevronDown}
       label={region ? `Region: ${region.name}` : 'Choose region'}
       words={region?.name}
-      onPress={() => navigation.navigate('RegionPicker')}
+      onPress={() => navigation.navigate('RegionPicker', { fromMap: !flat })}
     />
   );
 }
