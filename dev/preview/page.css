@@ -32,3 +32,9 @@ body,
 :where([dir='auto']) {
   min-width: 0;
 }
+
+/* A covered screen keeps its size on a phone, and so its list keeps its place. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

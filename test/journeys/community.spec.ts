@@ -68,7 +68,7 @@ test('Stats give the chosen region’s figures and a chart that a screen reader 
   await phone.openTab('Community');
   const figures = [
     'Total spots3',
-    'Open2',
+    'Open (has trash)2',
     'Cleared1',
     'Average days to clear3.5',
     'Updates this month3',
@@ -80,7 +80,7 @@ test('Stats give the chosen region’s figures and a chart that a screen reader 
   }
   await phone.expectAccessible();
 
-  await phone.tap('Change region from Greater London');
+  await phone.tap('Region: Greater London');
   await page.getByRole('textbox', { name: 'Region, country or city' }).fill('Chicago');
   await phone.tap(/^Illinois/);
   await expect(phone.text('Total spots0')).toBeVisible();

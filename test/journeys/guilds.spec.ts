@@ -53,10 +53,13 @@ test('a guild is created, joined and earned for, loses a member and passes on', 
 
   const invitation = await test.step('ann creates it and sends an invitation', async () => {
     await anns.openTab('Guild');
+    await expect(anns.text('Tidy up together')).toBeVisible();
+    await anns.expectAccessible();
     await anns.tap('Create a guild');
     await field(anns, 'Guild name').fill('CC');
     await anns.tap('Create guild');
     await expect(anns.text('Write at least 3 characters')).toBeVisible();
+    await anns.expectAccessible();
     await field(anns, 'Guild name').fill(' Canal Crew ');
     await anns.tap('Create guild');
     await expect(anns.text('6 free seats')).toBeVisible();
@@ -85,7 +88,7 @@ test('a guild is created, joined and earned for, loses a member and passes on', 
     await expect(bobs.button('Cleared, Cans along the towpath')).toBeVisible();
     await bobs.expectAccessible();
     await show(bobs, 'Overview');
-    await expect(bobs.button('bob, You, 15 this month, 5 points for the guild')).toBeVisible();
+    await expect(bobs.button('bob, You, 15 this month, 5 points for guild')).toBeVisible();
   });
 
   await test.step('ann removes bob, whose points stay and whose code is dead', async () => {
@@ -132,6 +135,7 @@ test('an invitation link waits through the age gate, a restart and signing up', 
   await phone.open({ link: inviteLink(invite_code) });
   await phone.tap('I am 18 or older');
   await expect(field(phone, 'Email address')).toBeVisible();
+  await phone.expectAccessible();
   await phone.restart();
 
   await field(phone, 'Email address').fill('bob@example.org');
@@ -189,6 +193,7 @@ test('the owner regenerates the code, renames the guild and hands it over', asyn
 
   await phone.tap('Guild settings');
   await field(phone, 'Guild name').fill('Towpath Team');
+  await phone.expectAccessible();
   await phone.airplaneMode(true);
   await phone.tap('Save name');
   await expect(phone.text('No connection. Try again')).toBeVisible();
@@ -217,6 +222,8 @@ test('blocking a member from the roster folds their words in the activity', asyn
   await phone.tap(/^ann, Owner/);
   await expect(phone.text('Earned for this guild10')).toBeVisible();
   await expect(phone.button('Remove member')).toHaveCount(0);
+  await expect(phone.page.getByRole('tab').or(phone.button('Leave guild'))).toHaveCount(0);
+  await phone.expectAccessible();
   await phone.tap('Flag or block');
   await phone.tap('Block ann');
 

@@ -68,6 +68,7 @@ test('an author edits for 24 hours, and is told what each deletion will do', asy
 
   await phone.tap('Edit update');
   await noteField(phone).fill('Two bags');
+  await phone.expectAccessible();
   await phone.tap('Back');
   await phone.tap('Keep editing');
   await phone.airplaneMode(true);

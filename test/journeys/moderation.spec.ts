@@ -69,6 +69,8 @@ test('Acceptance 11: three flags hide an update from others and put it in the mo
   await moderator.tap('Hide');
   await expect(moderator.text('No open flags')).toBeVisible();
   await choose(moderator, 'Recent');
+  await expect(moderator.button('Restore')).toBeVisible();
+  await moderator.expectAccessible();
   await moderator.tap('Restore');
   await expect(moderator.button('Restore')).toHaveCount(0);
   expect((await ann.get(`/updates/${update.id}`)).update.text).toBe(NOTE);
@@ -134,6 +136,11 @@ test('a suspended user reads on, learns why posting is off, and keeps a queued u
   await phone.tap('Back');
   await expect(phone.text('Posting is off')).toBeVisible();
   await expect(phone.text('write to help@example.org')).toBeVisible();
+  await phone.expectAccessible();
+  await phone.openTab('Guild');
+  await expect(phone.text('Tidy up together')).toBeVisible();
+  await expect(phone.button('Create a guild')).toHaveCount(0);
+  await phone.openTab('Home');
 
   await choose(moderator, 'Recent');
   await moderator.tap('Unsuspend');

@@ -115,6 +115,7 @@ test('manual mode does the whole job with no location prompt and no map', async 
   await coordinatesOn(phone).fill('51,5074; -0,1278');
   await expect(phone.text('51.50740° N, 0.12780° W')).toBeVisible();
   await expect(phone.text('Greater London, United Kingdom')).toBeVisible();
+  await phone.expectAccessible();
   await phone.tap('Continue');
   await describeSpot(phone, 'Cans by the bus stop');
   await phone.tap('Submit');

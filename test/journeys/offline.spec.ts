@@ -114,7 +114,7 @@ test('a cold start without signal has spots, histories and thumbnails that were 
   await phone.airplaneMode(true);
   await server.passTime(3.5 * HOUR_MS);
   await phone.restart();
-  await expect(phone.text(/Last updated 3 h/)).toBeVisible();
+  await expect(phone.text(/Loaded 3 h/)).toBeVisible();
   await expect(
     page.getByRole('region', { name: 'Map' }).getByRole('button', { name: /Has trash/ }),
   ).toBeVisible();
@@ -128,7 +128,7 @@ test('a cold start without signal has spots, histories and thumbnails that were 
   await phone.tap(BENCH);
   await expect(entries(phone)).toContainText(['Worse after the match', BENCH]);
   await expect(entries(phone).locator('img')).toHaveAttribute('src', /^blob:/);
-  await expect(phone.text(/No connection. Last updated 3 h/)).toBeVisible();
+  await expect(phone.text(/No connection. Loaded 3 h/)).toBeVisible();
   await page.getByRole('checkbox', { name: 'Save' }).click();
   await expect(phone.text(/Try again when you have signal/)).toBeVisible();
 

@@ -65,6 +65,7 @@ test('whatever the gallery gives goes out as an upright JPEG, and the next form 
   await phone.tap(/^Update/);
   await chooseFile(phone, 'Choose from gallery', 'notes.jpg', Buffer.from('not a picture'));
   await expect(phone.text('This photo could not be read')).toBeVisible();
+  await phone.expectAccessible();
   await phone.tap('Drop photo');
 
   for (const [earlier, { bytes, sent }] of photos.entries()) {
@@ -72,6 +73,7 @@ test('whatever the gallery gives goes out as an upright JPEG, and the next form 
     await chooseFile(phone, 'Choose from gallery', 'photo.jpg', bytes);
     await phone.button('Use photo').click(FACE_CHECK);
     await expect(phone.text('Confirm this, or retake the photo')).toBeVisible();
+    await phone.expectAccessible();
     await confirmPhoto(phone);
     await statusButton(phone, 'Has trash').click();
     await expect(phone.text('Earns 7 points')).toBeVisible();

@@ -12,8 +12,10 @@ import { GuildActivity } from '../components/guild/GuildActivity';
 import { GuildIntro } from '../components/guild/GuildIntro';
 import { GuildOverview } from '../components/guild/GuildOverview';
 import { MemberSheet } from '../components/guild/MemberSheet';
+import { SuspendedBanner } from '../components/moderation/SuspendedBanner';
 import type { Loadable } from '../hooks/loadable';
 import { useGuildMonth, useMyGuild } from '../hooks/useGuild';
+import { useIsSuspended } from '../hooks/useIsSuspended';
 
 const PARTS = [
   { label: 'Overview', value: 'overview' },
@@ -63,6 +65,7 @@ function InGuild({ guild, mine }: { guild: Guild; mine: Loadable<MyGuild> }) {
 export function GuildScreen() {
   const navigation = useNavigation();
   const mine = useMyGuild();
+  const isSuspended = useIsSuspended();
   const guild = mine.data?.guild;
   if (guild) return <InGuild key={guild.id} guild={guild} mine={mine} />;
   return (
@@ -70,7 +73,8 @@ export function GuildScreen() {
       title="Guild"
       onRefresh={mine.refetch}
       footer={
-        mine.data && (
+        mine.data &&
+        !isSuspended && (
           <>
             <Button label="Join with a code" onPress={() => navigation.navigate('JoinGuild')} />
             <Button
@@ -82,6 +86,7 @@ export function GuildScreen() {
         )
       }
     >
+      <SuspendedBanner />
       <QueryState query={mine}>
         {({ removed_from }) => <GuildIntro removedFrom={removed_from} />}
       </QueryState>

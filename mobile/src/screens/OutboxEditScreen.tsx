@@ -9,10 +9,11 @@ import { Screen } from '../components/common/Screen';
 import { StatusButtons } from '../components/history/StatusButtons';
 import { PhotoCheckSheet } from '../components/photos/PhotoCheckSheet';
 import { PhotoField } from '../components/photos/PhotoField';
-import { useOutboxItem, type OutboxItem } from '../hooks/useOutbox';
+import { useOutboxItem } from '../hooks/useOutbox';
 import { useOutboxEditForm } from '../hooks/useOutboxEditForm';
 import { usePhotoCheck } from '../hooks/usePhotoCheck';
 import type { ScreenProps } from '../navigation/routes';
+import type { OutboxItem } from '../offline/item';
 
 const TITLE = 'Edit report';
 
@@ -40,7 +41,7 @@ function ReportForm({ item }: { item: OutboxItem }) {
           control={form.control}
           name="point"
           label="Coordinates"
-          hint="Latitude, then longitude."
+          hint="Latitude and longitude, or a maps link"
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
           autoCorrect={false}
@@ -68,7 +69,7 @@ export function OutboxEditScreen({ route }: ScreenProps<'OutboxEdit'>) {
       <Notice
         icon={CloudCheck}
         title="This report has been sent"
-        message="You can edit its text from the spot's history."
+        message="You can edit its text from the spot’s history."
       />
     </Screen>
   );

@@ -35,7 +35,7 @@ export function ProfileScreen() {
         empty={{
           icon: MapPinPlus,
           message: 'The spots you place and the updates you post will be listed here.',
-          action: { label: 'Add a spot', onPress: () => navigation.navigate('NewSpot') },
+          action: { label: 'New spot', onPress: () => navigation.navigate('NewSpot') },
         }}
       />
     </Screen>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { AppText } from '../components/common/AppText';
 import { PagedList } from '../components/common/PagedList';
@@ -9,6 +10,7 @@ import { useSpotList } from '../hooks/useSpotList';
 import { savedFacts } from '../places/spotWords';
 
 export function SavedScreen() {
+  const navigation = useNavigation();
   const now = useNow();
   const saved = useRefreshOnReturn(useSpotList({ kind: 'saved' }));
   return (
@@ -20,7 +22,14 @@ export function SavedScreen() {
         header={
           saved.data?.length ? <AppText variant="secondary">Longest unchecked first</AppText> : null
         }
-        empty={{ icon: Bookmark, message: 'Save spots to revisit them.' }}
+        empty={{
+          icon: Bookmark,
+          message: 'Save spots to revisit them.',
+          action: {
+            label: 'Find spots',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+          },
+        }}
       />
     </Screen>
   );

@@ -7,7 +7,6 @@ import { Card } from '../components/common/Card';
 import { LinkRow } from '../components/common/LinkRow';
 import { RadioList } from '../components/common/RadioList';
 import { Screen } from '../components/common/Screen';
-import { Segments } from '../components/common/Segments';
 import { LocationRefusedBanner } from '../components/regions/LocationRefusedBanner';
 import { useLocationMode } from '../hooks/useLocationMode';
 import { usePublicPages } from '../hooks/usePublicPages';
@@ -56,8 +55,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('RegionPicker')}
         />
       </Card>
-      <Card title="Theme">
-        <Segments
+      <Card title="Theme" divided>
+        <RadioList
           label="Theme"
           options={THEMES}
           value={settings.theme}

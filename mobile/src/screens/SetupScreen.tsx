@@ -15,7 +15,7 @@ export function SetupScreen() {
 
   if (setup.picking) {
     return (
-      <Screen title="Choose your region" scroll={false} onBack={setup.back}>
+      <Screen title="Choose a region" scroll={false} onBack={setup.back}>
         <RegionSearch onPick={setup.finish}>
           <LocationRefusedBanner />
           {setup.notFound && (
@@ -45,7 +45,7 @@ export function SetupScreen() {
           <Explained
             icon={LocateFixed}
             title="With map and location"
-            text="See the spots around you on a Google map. Tidyround's server never stores where you are."
+            text="See the spots around you on a Google map. Tidyround’s server never stores where you are."
           />
           <Explained
             icon={List}

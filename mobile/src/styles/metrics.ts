@@ -20,4 +20,7 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+/** How far text follows the system's size. `tight` is for a word whose box cannot widen. */
+export const TEXT_GROWTH = { text: 2, button: 1.6, title: 1.4, tight: 1.3 } as const;
+
 export const floating: ViewStyle = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.22)' };

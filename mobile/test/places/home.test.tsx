@@ -75,7 +75,7 @@ test('without signal the pins stay, with their age', async () => {
   const { device } = await renderOutdoors({ spots: [sampleSpot()] });
   await screen.findByLabelText(/^Has trash spot/);
   await act(async () => device.connectivity.set(false));
-  expect(await screen.findByText(/^No connection. Last updated/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^No connection. Loaded/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Has trash spot/)).toBeOnTheScreen();
 });
 

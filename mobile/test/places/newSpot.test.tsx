@@ -106,7 +106,7 @@ test('with no fix the pin is put by hand, and a withdrawn permission leaves the 
   expect(screen.queryByText(/^Your position was not found/)).toBeNull();
 
   device.location.result = { outcome: 'denied' };
-  await press('Use my position');
+  await press(/^Use my position/);
   expect(await screen.findByLabelText('Coordinates')).toHaveDisplayValue('51.50740° N, 0.12780° W');
   expect(screen.getByLabelText('Continue')).toBeEnabled();
 });

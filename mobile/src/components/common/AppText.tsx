@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typography } from '../../styles/metrics';
+import { TEXT_GROWTH, typography } from '../../styles/metrics';
 import type { Tone } from '../../styles/palette';
 import { useTheme } from '../../styles/theme';
 
@@ -16,7 +16,9 @@ export function AppText({ variant = 'body', tone, centred, style, ...rest }: App
   return (
     <Text
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
-      maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
+      maxFontSizeMultiplier={
+        TEXT_GROWTH[variant === 'title' || variant === 'button' ? variant : 'text']
+      }
       style={[typography[variant], styles.text, { color }, centred && styles.centred, style]}
       {...rest}
     />

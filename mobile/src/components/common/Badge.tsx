@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
-import { radius, space } from '../../styles/metrics';
+import { radius, space, TEXT_GROWTH } from '../../styles/metrics';
 import type { Tone } from '../../styles/palette';
 import { useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -13,9 +13,11 @@ interface BadgeProps {
   tone?: Tone;
   fill?: Tone;
   large?: boolean;
+  /** Over a photo, which it would hide if it grew with the text. */
+  tight?: boolean;
 }
 
-export function Badge({ word, icon, tone = 'link', fill = 'tint', large }: BadgeProps) {
+export function Badge({ word, icon, tone = 'link', fill = 'tint', large, tight }: BadgeProps) {
   const { colors } = useTheme();
   return (
     <Row style={styles.hug}>
@@ -24,7 +26,11 @@ export function Badge({ word, icon, tone = 'link', fill = 'tint', large }: Badge
         style={[styles.badge, large && styles.large, { backgroundColor: colors[fill] }]}
       >
         {icon && <Glyph icon={icon} tone={tone} size={large ? 20 : 14} />}
-        <AppText variant={large ? 'button' : 'label'} tone={tone}>
+        <AppText
+          variant={large ? 'button' : 'label'}
+          tone={tone}
+          maxFontSizeMultiplier={TEXT_GROWTH[large || tight ? 'tight' : 'button']}
+        >
           {word}
         </AppText>
       </Row>

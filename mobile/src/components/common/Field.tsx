@@ -1,7 +1,7 @@
 import { textLength } from '@tidyround/core';
 import { type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { radius, space, TARGET } from '../../styles/metrics';
+import { radius, space, TARGET, TEXT_GROWTH } from '../../styles/metrics';
 import type { Tone } from '../../styles/palette';
 import { themedStyles, useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -48,7 +48,7 @@ export function Field({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={TEXT_GROWTH.text}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);

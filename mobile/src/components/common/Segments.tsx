@@ -1,4 +1,4 @@
-import { radius, space } from '../../styles/metrics';
+import { radius, space, TEXT_GROWTH } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Row } from './Layout';
@@ -21,7 +21,12 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <AppText variant="button" tone={chosen ? 'onPrimary' : 'textSecondary'} centred>
+            <AppText
+              variant="button"
+              tone={chosen ? 'onPrimary' : 'textSecondary'}
+              centred
+              maxFontSizeMultiplier={TEXT_GROWTH.tight}
+            >
               {option.label}
             </AppText>
           </Tappable>
@@ -33,6 +38,7 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
 
 const useStyles = themedStyles(colors => ({
   track: {
+    alignItems: 'stretch',
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -22,9 +22,7 @@ export function StaleBanner({
   return (
     <Banner
       icon={CloudOff}
-      message={
-        query.fetchedAt ? `${cause} Last updated ${formatAgo(query.fetchedAt, now)}.` : cause
-      }
+      message={query.fetchedAt ? `${cause} Loaded ${formatAgo(query.fetchedAt, now)}.` : cause}
       action={
         online ? { label: 'Retry', onPress: query.refetch, busy: query.isFetching } : undefined
       }

@@ -6,8 +6,8 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 
-/** A longer title, such as a guild's name, would not fit a small phone at full size. */
-const LONGEST_LARGE_TITLE = 16;
+/** A longer title, such as a guild's name, would not fit a small phone with large text. */
+const LONGEST_LARGE_TITLE = 11;
 
 export interface TitleBarProps {
   title?: string;

@@ -25,5 +25,5 @@ export function ValueRow({ label, value, tone }: ValueRowProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, paddingVertical: space.s },
-  value: { textAlign: 'right', flexShrink: 0, maxWidth: '60%' },
+  value: { textAlign: 'right', flexShrink: 0, maxWidth: '50%' },
 });

@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
-import { radius, space, TARGET } from '../../styles/metrics';
+import { radius, space, TARGET, TEXT_GROWTH } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { formatCount } from '../../text/counts';
 import { formatStanding } from '../../text/ranks';
@@ -32,7 +32,11 @@ export function RankRow({ rank, name, points, mark, onFlag }: RankRowProps) {
         grow
       >
         <View style={[styles.rank, isOnPodium && styles.podium]}>
-          <AppText variant="label" tone={isOnPodium ? 'onPrimary' : 'textSecondary'}>
+          <AppText
+            variant="label"
+            tone={isOnPodium ? 'onPrimary' : 'textSecondary'}
+            maxFontSizeMultiplier={TEXT_GROWTH.tight}
+          >
             {rank}
           </AppText>
         </View>

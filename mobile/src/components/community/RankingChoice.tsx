@@ -1,4 +1,5 @@
 import type { Rankings, Standing } from '@tidyround/core';
+import Check from 'lucide-react-native/icons/check';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { radius } from '../../styles/metrics';
@@ -45,7 +46,7 @@ export function RankingChoice({ rankings, value, onChange }: RankingChoiceProps)
             style={[styles.tile, kind === value && styles.chosen]}
           >
             <Row>
-              <Glyph icon={icon} tone="link" size={18} />
+              <Glyph icon={kind === value ? Check : icon} tone="link" size={18} />
               <AppText variant="button" tone="link">
                 {label}
               </AppText>

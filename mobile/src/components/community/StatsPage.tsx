@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Stats } from '@tidyround/core';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import Globe from 'lucide-react-native/icons/globe';
 import { StyleSheet, View } from 'react-native';
 import { useChosenRegion } from '../../hooks/useChosenRegion';
 import { useStats } from '../../hooks/useStats';
+import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { LinkRow } from '../common/LinkRow';
+import { Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { QueryState } from '../common/QueryState';
 import { Screen, type ScreenFrameProps } from '../common/Screen';
 import { ShareBar } from '../common/ShareBar';
 import { ValueRow } from '../common/ValueRow';
+import { RegionChip } from '../map/RegionChip';
 import { MonthlyChart } from './MonthlyChart';
 
 function formatDays(days: number | null): string {
@@ -32,12 +34,13 @@ function Figures({ stats }: { stats: Stats }) {
             height={10}
           />
         </View>
-        <ValueRow label="Open" value={stats.open_spots} tone="trash" />
+        <ValueRow label="Open (has trash)" value={stats.open_spots} tone="trash" />
         <ValueRow label="Cleared" value={stats.cleared_spots} tone="cleared" />
         <ValueRow label="Average days to clear" value={formatDays(stats.average_days_to_clear)} />
         <ValueRow label="Updates this month" value={stats.updates_this_month} />
       </Card>
       <Card title="Reports by month">
+        <AppText variant="secondary">New spots and revisits</AppText>
         <MonthlyChart months={stats.months} />
       </Card>
     </>
@@ -53,20 +56,14 @@ export function StatsPage(frame: Omit<ScreenFrameProps, 'children'>) {
     <Screen {...frame} onRefresh={query.refetch}>
       {region ? (
         <>
-          <Card divided>
-            <LinkRow
-              label={region.name}
-              detail={region.country_name}
-              aria-label={`Change region from ${region.name}`}
-              icon={MapPin}
-              onPress={pickRegion}
-            />
-          </Card>
+          <Row>
+            <RegionChip flat />
+          </Row>
           <QueryState query={query}>{stats => <Figures stats={stats} />}</QueryState>
         </>
       ) : (
         <Notice
-          icon={MapPin}
+          icon={Globe}
           message="Choose a region to see its statistics."
           action={{ label: 'Choose region', onPress: pickRegion }}
         />

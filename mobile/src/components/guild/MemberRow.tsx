@@ -24,7 +24,7 @@ export function MemberRow({ guild, member, isMe, onPress }: MemberRowProps) {
   ].filter(Boolean);
   return (
     <Tappable
-      label={[username, ...notes, `${countOf(points_for_guild, 'point')} for the guild`].join(', ')}
+      label={[username, ...notes, `${countOf(points_for_guild, 'point')} for guild`].join(', ')}
       onPress={onPress}
       style={styles.row}
     >

@@ -1,5 +1,5 @@
 import { type ReportedStatus, reportedStatusSchema } from '@tidyround/core';
-import { LARGE_TARGET, radius, space } from '../../styles/metrics';
+import { LARGE_TARGET, radius, space, TEXT_GROWTH } from '../../styles/metrics';
 import { statusLook } from '../../styles/statusLook';
 import { themedStyles, useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -37,7 +37,13 @@ export function StatusButtons({ value, onChange, error }: StatusButtonsProps) {
               style={[styles.button, { backgroundColor: colors[chosen ? tone : fill] }]}
             >
               <Glyph icon={icon} tone={ink} size={24} />
-              <AppText variant="button" tone={ink} centred style={styles.word}>
+              <AppText
+                variant="button"
+                tone={ink}
+                centred
+                maxFontSizeMultiplier={TEXT_GROWTH.tight}
+                style={styles.word}
+              >
                 {word}
               </AppText>
             </Tappable>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { floating, radius, space } from '../../styles/metrics';
+import { floating, radius, space, TEXT_GROWTH } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Glyph } from '../common/Glyph';
@@ -29,7 +29,7 @@ export function MapButton(props: MapButtonProps) {
     >
       {busy ? <Spinner /> : <Glyph icon={icon} tone="link" />}
       {words !== null && (
-        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={TEXT_GROWTH.tight}>
           {words}
         </AppText>
       )}

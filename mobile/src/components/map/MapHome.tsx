@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     left: space.m,
     right: NEW_SPOT_BUTTON_SIZE + space.l,
     bottom: space.l,
+    flexWrap: 'wrap-reverse',
     pointerEvents: 'box-none',
   },
 });

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Point } from '@tidyround/core';
-import { StyleSheet } from 'react-native';
 import { SPOT_GONE } from '../../history/story';
 import { useNow } from '../../hooks/useNow';
 import { useSpotHistory } from '../../hooks/useSpotHistory';
 import { listFacts } from '../../places/spotWords';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
-import { Column, Row } from '../common/Layout';
+import { ButtonPair } from '../common/ButtonPair';
+import { Column } from '../common/Layout';
 import { NotLoaded } from '../common/QueryState';
 import { Sheet } from '../common/Sheet';
 import { SpotCard } from '../spots/SpotCard';
@@ -34,14 +33,10 @@ function Preview({ spotId, from, alone }: { spotId: string; from?: Point; alone:
   return (
     <Column gap="m">
       <SpotGlance spot={spot} facts={facts.filter(Boolean).join(' · ')} onPress={openHistory} />
-      <Row wrap>
-        <Button variant="secondary" label="History" onPress={openHistory} style={styles.action} />
-        <Button
-          label="Add update"
-          onPress={() => navigation.navigate('AddUpdate', params)}
-          style={styles.action}
-        />
-      </Row>
+      <ButtonPair
+        other={{ label: 'History', onPress: openHistory }}
+        main={{ label: 'Add update', onPress: () => navigation.navigate('AddUpdate', params) }}
+      />
     </Column>
   );
 }
@@ -68,5 +63,3 @@ export function PreviewSheet({ spotIds, from, onClose }: PreviewSheetProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

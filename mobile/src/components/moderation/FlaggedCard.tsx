@@ -10,6 +10,7 @@ import { REASON_WORDS } from '../../text/moderation';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
+import { ButtonPair } from '../common/ButtonPair';
 import { Card } from '../common/Card';
 import { Row } from '../common/Layout';
 import { Photo } from '../photos/Photo';
@@ -38,6 +39,7 @@ export function FlaggedCard({ target }: { target: FlaggedTarget }) {
   const { preview, flags } = target;
   const buttonFor = useModerate(target);
   const now = useNow();
+  const dismiss = { label: 'Dismiss', ...buttonFor('dismiss') };
 
   return (
     <Card>
@@ -61,18 +63,11 @@ export function FlaggedCard({ target }: { target: FlaggedTarget }) {
           style={styles.photo}
         />
       )}
-      <Row>
-        {preview.spot_id !== null && (
-          <Button label="Hide" compact style={styles.share} {...buttonFor('hide')} />
-        )}
-        <Button
-          label="Dismiss"
-          variant="secondary"
-          compact
-          style={styles.share}
-          {...buttonFor('dismiss')}
-        />
-      </Row>
+      {preview.spot_id === null ? (
+        <Button variant="secondary" {...dismiss} />
+      ) : (
+        <ButtonPair other={dismiss} main={{ label: 'Hide', ...buttonFor('hide') }} />
+      )}
       {preview.author && !preview.author.suspended && (
         <Button label="Suspend user" variant="dangerLink" compact {...buttonFor('suspend')} />
       )}
@@ -82,5 +77,4 @@ export function FlaggedCard({ target }: { target: FlaggedTarget }) {
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 4 / 3 },
-  share: { flex: 1 },
 });

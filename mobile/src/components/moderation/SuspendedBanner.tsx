@@ -1,14 +1,13 @@
 import Ban from 'lucide-react-native/icons/ban';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { useServerConfig } from '../../hooks/useServerConfig';
 import { Banner } from '../common/Banner';
 
 interface SuspendedBannerProps {
-  style?: StyleProp<ViewStyle>;
+  onDismiss?(): void;
 }
 
-function Explanation({ style }: SuspendedBannerProps) {
+function Explanation({ onDismiss }: SuspendedBannerProps) {
   const contact = useServerConfig().data?.contact_email;
   const appeal = contact ? `To appeal, write to ${contact}.` : 'Connect to see whom to write to.';
   return (
@@ -17,7 +16,7 @@ function Explanation({ style }: SuspendedBannerProps) {
       icon={Ban}
       title="Posting is off"
       message={`A moderator suspended your account. You can still read, and your unsent reports stay as drafts. ${appeal}`}
-      style={style}
+      onDismiss={onDismiss}
     />
   );
 }

@@ -43,7 +43,7 @@ export function CandidateList({ title, candidates, lettered, quiet, onJoin }: Ca
             style={styles.glance}
           >
             <Row gap="xs" style={[styles.join, quiet && styles.quiet]}>
-              <AppText variant="button" tone={tone}>
+              <AppText variant="button" tone={tone} centred>
                 {joinLabel(spot)}
               </AppText>
               <Glyph icon={ChevronRight} tone={tone} />

@@ -32,7 +32,7 @@ export function PlacementMap({ flow, around }: { flow: NewSpotFlow; around?: Poi
   const usable = useWindowDimensions().height - insets.top - insets.bottom;
   const { props, isRough } = usePlacementMap(flow, around);
   const hint = hintFor(flow, isRough);
-  const accuracy = flow.pin.position && accuracyWords(flow.pin.position.accuracyM);
+  const accuracy = flow.pin.position && `± ${accuracyWords(flow.pin.position.accuracyM)}`;
 
   return (
     <View style={{ height: mapHeight(usable) }}>
@@ -40,8 +40,8 @@ export function PlacementMap({ flow, around }: { flow: NewSpotFlow; around?: Poi
       <View style={styles.hint}>{hint ? <MapHint>{hint}</MapHint> : null}</View>
       {flow.pin.usesDevice && (
         <MapButton
-          label="Use my position"
-          words={accuracy ? `± ${accuracy}` : null}
+          label={['Use my position', accuracy].filter(Boolean).join(', ')}
+          words={accuracy ?? null}
           icon={LocateFixed}
           busy={flow.pin.locating}
           onPress={flow.pin.moveToDevice}

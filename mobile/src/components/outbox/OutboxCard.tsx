@@ -28,7 +28,8 @@ function Summary({ item, spot }: OutboxRow) {
   const navigation = useNavigation();
   const { isBlocked } = useBlocks();
   const title = item.place ? 'New spot' : `Update: ${statusLook[item.status_reported].word}`;
-  const place = !item.place && spot && !isBlocked(spot.description_by) ? spot.description : null;
+  const isNamed = !item.place && spot?.description && !isBlocked(spot.description_by);
+  const place = isNamed ? `At: ${spot.description}` : null;
   const content = (
     <Row style={styles.summary}>
       {item.photo ? <Photo photo={item.photo} style={styles.photo} /> : null}
@@ -36,7 +37,7 @@ function Summary({ item, spot }: OutboxRow) {
         <AppText variant="strong">{title}</AppText>
         {place ? (
           <AppText variant="secondary" numberOfLines={1}>
-            To “{place}”
+            {place}
           </AppText>
         ) : null}
         {item.text ? <AppText numberOfLines={3}>{item.text}</AppText> : null}
@@ -65,7 +66,7 @@ function Actions({ item: { id, state, reason }, isHeld }: OutboxRow) {
   const needsEdit = reason !== null && MENDED_BY_EDITING.includes(reason.code);
   const [other, main] = needsEdit ? [retry, edit] : [edit, state === 'choice' ? choose : retry];
   return (
-    <Row spread wrap>
+    <Row wrap style={styles.actions}>
       <Row gap="none" style={styles.links}>
         <Button compact variant="link" {...other} />
         <Button compact variant="dangerLink" label="Discard" onPress={() => actions.discard(id)} />
@@ -102,5 +103,6 @@ export function OutboxCard({ row }: { row: OutboxRow }) {
 const styles = StyleSheet.create({
   summary: { alignItems: 'flex-start', gap: 12 },
   photo: { width: 64, height: 64 },
-  links: { marginLeft: -8 },
+  actions: { justifyContent: 'flex-end' },
+  links: { flexGrow: 1, marginLeft: -8 },
 });

@@ -27,7 +27,7 @@ export function PhotoButton({ spotId, photo, size, label, tag, style }: PhotoBut
       <Photo photo={photo} size={size} style={StyleSheet.absoluteFill} />
       {tag ? (
         <Column style={styles.tag}>
-          <Badge word={tag} tone="text" fill="background" />
+          <Badge tight word={tag} tone="text" fill="background" />
         </Column>
       ) : null}
     </Tappable>

@@ -6,9 +6,9 @@ import { PHOTO_PROBLEMS, type PhotoProblem } from '../../photos/problems';
 import { radius } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
+import { ButtonPair } from '../common/ButtonPair';
 import { Checkbox } from '../common/Checkbox';
-import { Column, Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 
@@ -36,20 +36,18 @@ function Confirmation({ check, origin, uri }: StepProps & { uri: string }) {
         onChange={checked => setAnswer(checked ? 'given' : 'open')}
         error={answer === 'missed' ? 'Confirm this, or retake the photo' : undefined}
       />
-      <Row wrap>
-        <Button variant="secondary" label="Retake" onPress={() => check.pick(origin)} />
-        <Button
-          label="Use photo"
-          onPress={answer === 'given' ? check.keep : () => setAnswer('missed')}
-          style={styles.main}
-        />
-      </Row>
+      <ButtonPair
+        other={{ label: 'Retake', onPress: () => check.pick(origin) }}
+        main={{
+          label: 'Use photo',
+          onPress: answer === 'given' ? check.keep : () => setAnswer('missed'),
+        }}
+      />
     </>
   );
 }
 
 function Refusal({ check, origin, problem }: StepProps & { problem: PhotoProblem }) {
-  const styles = useStyles();
   const { title, advice, wayOut } = PHOTO_PROBLEMS[problem];
   const waysOut = {
     retake: { label: 'Retake', onPress: () => check.pick(origin) },
@@ -59,10 +57,10 @@ function Refusal({ check, origin, problem }: StepProps & { problem: PhotoProblem
   return (
     <Column gap="m">
       <Banner kind="error" title={title} message={advice} />
-      <Row wrap>
-        <Button variant="secondary" label="Drop" spokenLabel="Drop photo" onPress={check.drop} />
-        <Button {...waysOut[wayOut]} style={styles.main} />
-      </Row>
+      <ButtonPair
+        other={{ label: 'Drop', spokenLabel: 'Drop photo', onPress: check.drop }}
+        main={waysOut[wayOut]}
+      />
     </Column>
   );
 }
@@ -81,5 +79,4 @@ export function PhotoCheckSheet({ check }: { check: PhotoCheck }) {
 
 const useStyles = themedStyles(colors => ({
   preview: { width: '100%', borderRadius: radius.field, backgroundColor: colors.surface },
-  main: { flexGrow: 1 },
 }));

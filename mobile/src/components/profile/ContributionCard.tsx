@@ -19,7 +19,8 @@ export function ContributionCard({ update, now }: { update: Activity; now: Date 
   const { isBlocked } = useBlocks();
   const isNewSpot = update.kind === 'initial';
   const what = isNewSpot ? 'New spot' : statusLook[update.status_reported].word;
-  const place = isNewSpot || isBlocked(update.spot_description_by) ? null : update.spot_description;
+  const isNamed = !isNewSpot && update.spot_description && !isBlocked(update.spot_description_by);
+  const place = isNamed ? `At: ${update.spot_description}` : null;
   const when = formatAgo(update.created_at, now) + (update.edited_at ? ' · edited' : '');
   return (
     <Card style={styles.card}>
@@ -37,12 +38,16 @@ export function ContributionCard({ update, now }: { update: Activity; now: Date 
             <AppText variant="secondary">{when}</AppText>
           </Row>
           {update.text ? <AppText numberOfLines={3}>{update.text}</AppText> : null}
-          {place ? <AppText variant="secondary" numberOfLines={1}>{`At: ${place}`}</AppText> : null}
+          {place ? (
+            <AppText variant="secondary" numberOfLines={1}>
+              {place}
+            </AppText>
+          ) : null}
         </Column>
       </Tappable>
       <Row wrap spread gap="none">
         {update.hidden ? (
-          <StatusBadge status="hidden" />
+          <StatusBadge status="hidden" word="Hidden from others" />
         ) : (
           <AppText variant="label" tone="textSecondary">
             {countOf(update.points_awarded, 'point')}

@@ -20,8 +20,8 @@ export function RegionHome() {
         <Button label="New spot" icon={Plus} onPress={() => navigation.navigate('NewSpot')} />
       }
     >
-      <Row spread gap="m" style={styles.bar}>
-        <AppText variant="title" style={styles.title}>
+      <Row spread style={styles.bar}>
+        <AppText variant="title" maxFontSizeMultiplier={1} style={styles.title}>
           Spots
         </AppText>
         <RegionChip flat />

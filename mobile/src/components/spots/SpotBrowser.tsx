@@ -48,7 +48,7 @@ export function SpotBrowser({ scope, notices }: { scope: Scope; notices?: ReactN
         action={{ label: 'Retry', onPress: locator.locate }}
       />
     ) : (
-      <Notice message="Finding your position" />
+      <Notice message="Finding your position…" />
     );
   }
 
