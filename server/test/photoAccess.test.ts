@@ -61,3 +61,8 @@ test('deleting an update takes its photo off the disk', async () => {
   expect(await readdir(server.photoDir)).toEqual([]);
   expect(await whoSees(photo_key)).toEqual([]);
 });
+
+test('no cache may keep a 404, since a hidden photo can be restored', async () => {
+  const { status, headers } = await reader.send('GET', '/photos/unknown');
+  expect([status, headers['cache-control']]).toEqual([404, 'no-store']);
+});
