@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { DAY_MS, HOUR_MS } from '@tidyround/core';
+import { deletePhoto } from '../src/db/photos';
 import { startJanitor, sweep } from '../src/services/janitor';
-import { discardPhotos, storePhoto } from '../src/services/photos';
+import { storePhoto } from '../src/services/photos';
 import { bodyOf, LONDON, smallJpeg, useServer } from './support';
 
 const server = useServer();
@@ -38,7 +39,7 @@ test('files go whose upload was never recorded', async () => {
 
 test('a starting server removes the files that its predecessor had no time for', async () => {
   const { body } = await (await server.signUp('ann')).upload();
-  await discardPhotos(server.db, [body.photo_key]);
+  await deletePhoto(server.db, body.photo_key);
 
   const stop = startJanitor(server.context);
   await stop();

@@ -41,8 +41,12 @@ export async function canSeePhoto(db: Queryable, key: string, viewer: Viewer): P
   return rows.length === 1;
 }
 
-export async function deletePhotos(tx: Queryable, keys: string[]) {
-  await tx.query('DELETE FROM photos WHERE key = ANY ($1)', [keys]);
+/**
+ * Deleting a photo's row, here or with its owner's profile, queues its files for removal.
+ * Call `removeDiscardedPhotos` once the transaction has committed.
+ */
+export async function deletePhoto(tx: Queryable, key: string) {
+  await tx.query('DELETE FROM photos WHERE key = $1', [key]);
 }
 
 export async function deleteUnattachedPhotos(db: Queryable, uploadedBefore: Date) {

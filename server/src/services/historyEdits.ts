@@ -8,6 +8,7 @@ import {
   updateText,
 } from '@tidyround/core';
 import type { Context } from '../context';
+import { deletePhoto } from '../db/photos';
 import { erasePoints } from '../db/points';
 import { inTransaction, type Queryable } from '../db/pool';
 import { deleteSpotIfEmpty, lockSpotOf } from '../db/spotWrites';
@@ -16,7 +17,7 @@ import type { Viewer } from '../db/visibility';
 import { InvalidRequest, Refusal } from '../errors';
 import { refold, rewriteHistory } from './historyFold';
 import { noSuchUpdate, requireUpdate } from './historyReads';
-import { discardPhotos, removeDiscardedPhotos } from './photos';
+import { removeDiscardedPhotos } from './photos';
 import { lockProfile } from './profiles';
 
 // What authors can do to their own updates.
@@ -72,7 +73,7 @@ export async function deleteUpdate(context: Context, author: Viewer, id: string)
     await rewriteHistory(tx, spot, async () => {
       await deleteUpdateRow(tx, id);
       await deleteSpotIfEmpty(tx, spot.id);
-      if (update.photo_key) await discardPhotos(tx, [update.photo_key]);
+      if (update.photo_key) await deletePhoto(tx, update.photo_key);
       await erasePoints(tx, [id], context.clock.now());
     });
     return update;

@@ -5,7 +5,6 @@ import { violates } from '../db/failures';
 import {
   attachPhoto,
   canSeePhoto,
-  deletePhotos,
   dueRemovals,
   finishRemoval,
   insertPhoto,
@@ -57,12 +56,6 @@ export async function claimPhoto(tx: Queryable, claim: PhotoClaim): Promise<void
     throw new Refusal(422, 'unknown_photo', 'The photo is not on the server. Upload it again.');
   }
 }
-
-/**
- * Deleting a photo's row, here or with its owner's profile, queues its files for removal.
- * Call `removeDiscardedPhotos` once the transaction has committed.
- */
-export const discardPhotos = deletePhotos;
 
 /** Never fails: what cannot be removed now stays queued for the janitor. */
 export async function removeDiscardedPhotos({ db, clock, settings, logger }: Context) {
