@@ -1,7 +1,7 @@
 /** `outbox` lasts until the app removes a file. The system may empty `cache` at any time. */
 export type Folder = 'outbox' | 'cache';
 
-export interface StoredFile {
+interface StoredFile {
   name: string;
   bytes: number;
   modifiedAt: Date;

@@ -2,8 +2,6 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { restartRequest } from '../lib/api';
 import { toFailure, type ApiFailure } from '../lib/failure';
 
-export { toFailure, type ApiFailure };
-
 /** Something read from the server. `data` and `error` are both set when a refresh has failed. */
 export interface Loadable<Data> {
   data: Data | undefined;

@@ -5,7 +5,7 @@ import { createProfile, requestCode, verifyCode } from '../store/signIn';
 import { signOut } from '../store/signOut';
 import type { AppState } from '../store/types';
 
-export type AccountStage = 'signed_out' | 'needs_username' | 'needs_setup' | 'ready';
+type AccountStage = 'signed_out' | 'needs_username' | 'needs_setup' | 'ready';
 
 function selectStage({ account, settings }: AppState): AccountStage {
   if (!account.signedIn) return 'signed_out';

@@ -2,10 +2,9 @@ import { isRefusedEdit, type OutboxItem } from '../offline/item';
 import { dependantsOf, selectItems } from '../offline/outbox';
 import { useAppDispatch } from '../store/hooks';
 import { countOf } from '../text/counts';
-import { toFailure } from './loadable';
 import { useConfirm } from './useConfirm';
 import { useOutbox } from './useOutbox';
-import { useToast } from './useToast';
+import { useFailureToast, useToast } from './useToast';
 
 function questionAbout(item: OutboxItem, items: readonly OutboxItem[]) {
   if (isRefusedEdit(item)) {
@@ -27,7 +26,7 @@ export function useOutboxActions() {
   const outbox = useOutbox();
   const confirm = useConfirm();
   const toast = useToast();
-  const showFailure = (caught: unknown) => toast(toFailure(caught).message, 'error');
+  const showFailure = useFailureToast();
 
   async function discard(id: string) {
     const items = dispatch((_, getState) => selectItems(getState()));

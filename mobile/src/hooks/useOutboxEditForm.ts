@@ -12,7 +12,7 @@ import { ONLY_TEXT } from '../offline/commands';
 import type { OutboxItem } from '../offline/item';
 import { editingChanged } from '../offline/outbox';
 import { useAppDispatch } from '../store/hooks';
-import { toFailure } from './loadable';
+import { useAttempt } from './useAttempt';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useOutbox, useOutboxItem } from './useOutbox';
 
@@ -39,7 +39,7 @@ export function useOutboxEditForm(opened: OutboxItem) {
   const { edit } = useOutbox();
   // A request that was already under way can still land.
   const isTextOnly = useOutboxItem(id)?.delivery !== 'unsent';
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(schemaFor(opened)),
     defaultValues: {
       text,
@@ -48,7 +48,8 @@ export function useOutboxEditForm(opened: OutboxItem) {
       point: place ? formatCoordinates(place) : undefined,
     },
   });
-  const { isDirty, dirtyFields, isSubmitting, errors } = formState;
+  const { isDirty, dirtyFields } = formState;
+  const { run, busy, failure } = useAttempt();
   const leave = useLeaveGuard(isDirty, 'The report stays in the outbox as it was.');
 
   useEffect(() => {
@@ -59,17 +60,13 @@ export function useOutboxEditForm(opened: OutboxItem) {
   }, [dispatch, id]);
 
   const save = handleSubmit(async values => {
-    try {
-      await edit(id, {
-        text: values.text,
-        ...(dirtyFields.status_reported && { status_reported: values.status_reported }),
-        ...(dirtyFields.photo && { photo: values.photo }),
-        ...(dirtyFields.point && { point: values.point }),
-      });
-      leave();
-    } catch (caught) {
-      setError('root', { message: toFailure(caught).message });
-    }
+    await edit(id, {
+      text: values.text,
+      ...(dirtyFields.status_reported && { status_reported: values.status_reported }),
+      ...(dirtyFields.photo && { photo: values.photo }),
+      ...(dirtyFields.point && { point: values.point }),
+    });
+    leave();
   });
 
   return {
@@ -78,8 +75,8 @@ export function useOutboxEditForm(opened: OutboxItem) {
     photo: useController({ control, name: 'photo' }).field,
     /** Why only the text can change, if that is so. */
     limitation: isTextOnly ? ONLY_TEXT.message : undefined,
-    save,
-    isSaving: isSubmitting,
-    failure: errors.root?.message,
+    save: () => run(save),
+    isSaving: busy,
+    failure: failure?.message,
   };
 }

@@ -2,8 +2,6 @@ import { useCallback } from 'react';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { changeSettings, type Settings } from '../store/settings';
 
-export type { Settings };
-
 /** A change applies at once. The region and the location mode reach the server when they can. */
 export function useSettings() {
   const dispatch = useAppDispatch();

@@ -1,9 +1,10 @@
 import { metresBetween, type Point, type SpotStatus } from '@tidyround/core';
 import { useState } from 'react';
+import type { SpotSource } from '../lib/spots';
 import type { StackRoutes } from '../navigation/routes';
 import { useChosenRegion } from './useChosenRegion';
 import { usePosition } from './usePosition';
-import { type SpotSource, useSpotList } from './useSpotList';
+import { useSpotList } from './useSpotList';
 
 export type Scope = StackRoutes['SpotList']['scope'];
 

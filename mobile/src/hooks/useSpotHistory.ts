@@ -20,13 +20,12 @@ export function useLocalSpot(spotId: string) {
     queryArg: forecast?.spot.unsent ? skipToken : id,
     known: useAppSelector(state => knownSpots(state.cache)[id]),
     cached: useAppSelector(state => state.cache.histories[id]),
-    saved: useAppSelector(state => state.cache.saved[id]?.value),
     items: useAppSelector(state => state.outbox.items),
   } as const;
 }
 
 export function useSpotHistory(spotId: string): Loadable<SpotHistory> & Paging {
-  const { queryArg, forecast, known, cached, saved, items } = useLocalSpot(spotId);
+  const { queryArg, forecast, known, cached, items } = useLocalSpot(spotId);
   const query = spotsApi.useSpotHistoryInfiniteQuery(queryArg, { refetchOnMountOrArgChange: true });
   const pages = query.currentData?.pages;
 
@@ -47,10 +46,9 @@ export function useSpotHistory(spotId: string): Loadable<SpotHistory> & Paging {
     return {
       spot,
       summary: summary && (detail || forecast?.spot.unsent) ? summary : null,
-      saved: saved ?? detail?.saved ?? false,
       updates: historyView(posted, forecast?.entries ?? [], items),
     };
-  }, [pages, forecast, known, cached, saved, items]);
+  }, [pages, forecast, known, cached, items]);
 
   return {
     ...toLoadable(query),

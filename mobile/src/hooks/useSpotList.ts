@@ -8,8 +8,6 @@ import { useAppSelector } from '../store/hooks';
 import { toLoadable, usePaging, type Paged } from './loadable';
 import { useByValue } from './useByValue';
 
-export type { SpotSource };
-
 /** Shows what the phone knows until the server answers, and for as long as it doesn't. */
 export function useSpotList(wanted: SpotSource | null): Paged<ShownSpot> {
   const source = useByValue(wanted);

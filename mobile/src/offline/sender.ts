@@ -11,7 +11,7 @@ import { noteOnItem } from './outboxStorage';
 import { contributionsChanged } from './posted';
 
 /** The wait before each retry. One more failure makes a draft. */
-export const RETRY_DELAYS_MS = [2_000, 15_000, 60_000];
+const RETRY_DELAYS_MS = [2_000, 15_000, 60_000];
 const PAUSE_MS = 10_000;
 const EVERY_ITEM = '*';
 

@@ -7,8 +7,6 @@ import { bareSpot, knownSpots, type KnownSpot } from './known';
 import { selectItems } from './outbox';
 import { stateOf, stepWith } from './steps';
 
-export type { PendingState };
-
 /** A pending entry's `photo_key` is its file name in the outbox folder. */
 export type ShownUpdate = Update & { pending?: PendingState };
 
@@ -25,7 +23,6 @@ export interface SpotHistory {
   spot: ShownSpot;
   /** Null while the spot is known only from a list or a pin. */
   summary: SpotSummary | null;
-  saved: boolean;
   updates: ShownUpdate[];
 }
 

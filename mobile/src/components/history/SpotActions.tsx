@@ -1,11 +1,10 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet } from 'react-native';
-import { toFailure } from '../../hooks/loadable';
 import { useAccount } from '../../hooks/useAccount';
 import { useFlagSheet } from '../../hooks/useFlagSheet';
 import { useSaveToggle } from '../../hooks/useSaveToggle';
-import { useToast } from '../../hooks/useToast';
+import { useFailureToast } from '../../hooks/useToast';
 import type { SpotHistory } from '../../offline/shown';
 import { Chip } from '../common/Chips';
 import { IconButton } from '../common/IconButton';
@@ -15,7 +14,7 @@ export function SpotActions({ history: { spot, updates } }: { history: SpotHisto
   const { profile } = useAccount();
   const { saved, toggle } = useSaveToggle(spot.id);
   const flag = useFlagSheet();
-  const toast = useToast();
+  const showFailure = useFailureToast();
   const author = updates.find(update => update.author?.id === spot.created_by)?.author;
   const isOwn = spot.created_by === profile?.id;
   return (
@@ -24,7 +23,7 @@ export function SpotActions({ history: { spot, updates } }: { history: SpotHisto
         label={saved ? 'Saved' : 'Save'}
         icon={Bookmark}
         selected={saved}
-        onPress={() => toggle().catch(caught => toast(toFailure(caught).message, 'error'))}
+        onPress={() => toggle().catch(showFailure)}
       />
       {!isOwn && (
         <IconButton

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { OutboxItem } from '../../hooks/useOutbox';
+import type { OutboxItem } from '../../offline/item';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Column } from '../common/Layout';
