@@ -1,2 +1,2 @@
-export { regionById, type ListedRegion } from './list';
-export { prepareRegionSearch, searchRegions, type RegionMatch } from './search';
+export { regionById } from './list';
+export { prepareRegionSearch, searchRegions } from './search';

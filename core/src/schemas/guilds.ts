@@ -30,7 +30,7 @@ export const inviteRequest = z.object({
 export const handOverRequest = z.object({ user_id: idSchema });
 export const memberParams = z.object({ userId: idSchema });
 
-export const guildMemberSchema = personSchema.extend({
+const guildMemberSchema = personSchema.extend({
   joined_at: timeSchema,
   points_month: countSchema,
   points_for_guild: countSchema.describe('The part of points_month earned in this guild'),

@@ -3,7 +3,7 @@ import { NOTE_LENGTH } from '../limits';
 import { personSchema, profileSchema } from './accounts';
 import { idSchema, nextCursorSchema, photoKeySchema, timeSchema, typedText } from './fields';
 
-export const flagTargetSchema = z.object({
+const flagTargetSchema = z.object({
   target_type: z.enum(['spot', 'update', 'user']),
   target_id: idSchema,
 });
@@ -36,7 +36,7 @@ export const complaintSchema = z
 export const flagRequest = complaintSchema.safeExtend(flagTargetSchema.shape);
 export type FlagRequest = z.infer<typeof flagRequest>;
 
-export const flagSchema = z.object({
+const flagSchema = z.object({
   id: idSchema,
   reason: flagReasonSchema,
   note: z.string().nullable(),
@@ -46,7 +46,7 @@ export type Flag = z.infer<typeof flagSchema>;
 
 export const flagReply = z.object({ flag: flagSchema });
 
-export const targetPreviewSchema = z.object({
+const targetPreviewSchema = z.object({
   spot_id: idSchema.nullable().describe('Null for a user'),
   author: profileSchema
     .pick({ id: true, username: true, suspended: true })
@@ -58,7 +58,7 @@ export const targetPreviewSchema = z.object({
 });
 export type TargetPreview = z.infer<typeof targetPreviewSchema>;
 
-export const flaggedTargetSchema = flagTargetSchema.extend({
+const flaggedTargetSchema = flagTargetSchema.extend({
   preview: targetPreviewSchema,
   flags: z.array(flagSchema.extend({ reporter: personSchema.nullable() })).describe('Oldest first'),
 });
@@ -84,7 +84,7 @@ export const moderationRequest = flagTargetSchema
   );
 export type ModerationRequest = z.infer<typeof moderationRequest>;
 
-export const recordedActionSchema = flagTargetSchema.extend({
+const recordedActionSchema = flagTargetSchema.extend({
   id: z.int(),
   action: moderationActionSchema,
   moderator: personSchema.nullable(),

@@ -21,7 +21,7 @@ export const boundsParam = numbersParam(4, 'Write a box as west,south,east,north
   .transform(([west, south, east, north]) => ({ west, south, east, north }))
   .refine(({ south, north }) => south <= north, 'South must not lie above north');
 
-export const regionSchema = z.object({
+const regionSchema = z.object({
   id: regionIdSchema,
   name: z.string(),
   country_code: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { countSchema, idSchema, monthSchema } from './fields';
 
-export const rankSchema = z.int().min(1).describe('Equal points share a rank: 1, 2, 2, 4');
+const rankSchema = z.int().min(1).describe('Equal points share a rank: 1, 2, 2, 4');
 
 export const standingSchema = z.object({
   rank: rankSchema.nullable().describe('Null without points'),
@@ -9,7 +9,7 @@ export const standingSchema = z.object({
 });
 export type Standing = z.infer<typeof standingSchema>;
 
-export const rankedUserSchema = z.object({
+const rankedUserSchema = z.object({
   rank: rankSchema,
   id: idSchema.nullable().describe('Null for a deleted user'),
   username: z.string(),
@@ -17,7 +17,7 @@ export const rankedUserSchema = z.object({
 });
 export type RankedUser = z.infer<typeof rankedUserSchema>;
 
-export const rankedGuildSchema = z.object({
+const rankedGuildSchema = z.object({
   rank: rankSchema,
   id: idSchema,
   name: z.string().describe('In a finished month, the name that it had then'),

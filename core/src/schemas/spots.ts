@@ -105,7 +105,7 @@ export const mapSpotSchema = spotSchema.pick({
 });
 export type MapSpot = z.infer<typeof mapSpotSchema>;
 
-export const clusterSchema = z.object({
+const clusterSchema = z.object({
   lat: latitudeSchema,
   lng: longitudeSchema,
   count: countSchema,

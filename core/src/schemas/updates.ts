@@ -17,7 +17,7 @@ export type SpotStatus = z.infer<typeof spotStatusSchema>;
 export const reportedStatusSchema = z.enum([...spotStatusSchema.options, 'unchanged']);
 export type ReportedStatus = z.infer<typeof reportedStatusSchema>;
 
-export const updateKindSchema = z.enum(['initial', 'revisit']);
+const updateKindSchema = z.enum(['initial', 'revisit']);
 export type UpdateKind = z.infer<typeof updateKindSchema>;
 
 /** An initial report describes the place; a revisit's note may be empty. */
@@ -26,7 +26,7 @@ export const updateText = {
   revisit: typedText(NOTE_LENGTH),
 };
 
-export const turnSchema = z.object({
+const turnSchema = z.object({
   to: spotStatusSchema,
   after_s: z.number().nullable().describe('How long the status before had lasted'),
   before: z
@@ -82,7 +82,7 @@ export const updatePage = z.object({
 export type UpdatePage = z.infer<typeof updatePage>;
 
 /** An update listed away from its spot's page. */
-export const activitySchema = updateSchema.extend({
+const activitySchema = updateSchema.extend({
   spot_description: z.string().nullable(),
   spot_description_by: idSchema.nullable(),
 });

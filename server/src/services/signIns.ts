@@ -16,7 +16,7 @@ import { SignInRequired } from '../errors';
 import { digest } from './digest';
 
 const ACCESS_TOKEN_LIFE_S = 15 * 60;
-export const SIGN_IN_IDLE_DAYS = 180;
+const SIGN_IN_IDLE_DAYS = 180;
 
 const nowInSeconds = ({ clock }: Context) => Math.floor(clock.now().getTime() / 1000);
 const hashOf = (context: Context, refreshToken: string) => digest(context, 'token', refreshToken);
