@@ -2,6 +2,7 @@ import {
   flag,
   flagByAll,
   signUpModerator,
+  theSpot,
   theUpdate,
   theUser,
 } from '../../server/test/support/flagging';
@@ -74,6 +75,17 @@ test('Acceptance 11: three flags hide an update from others and put it in the mo
   await moderator.tap('Restore');
   await expect(moderator.button('Restore')).toHaveCount(0);
   expect((await ann.get(`/updates/${update.id}`)).update.text).toBe(NOTE);
+
+  await test.step('a hidden spot offers no update, which the server would refuse', async () => {
+    await flagByAll(
+      await Promise.all(['cyd', 'dee', 'eve'].map(server.signUp)),
+      theSpot(update.spot_id),
+    );
+    await choose(moderator, 'Open flags');
+    await moderator.tap(/Spot by ann$/);
+    await expect(moderator.text('This spot is hidden')).toBeVisible();
+    await expect(moderator.button('Add update')).toHaveCount(0);
+  });
 });
 
 test("blocking folds a person's text and photos away, also offline, until they are unblocked", async ({

@@ -32,18 +32,20 @@ export function SpotDetailScreen({ route, navigation }: ScreenProps<'SpotDetail'
     );
   }
 
-  const { id: spotId, unsent } = history.spot;
+  const { id: spotId, unsent, hidden } = history.spot;
   return (
     <Screen
       title="Spot"
       scroll={false}
       actions={!unsent && <SpotActions history={history} />}
       footer={
-        <Button
-          label="Add update"
-          icon={Plus}
-          onPress={() => navigation.navigate('AddUpdate', { spotId })}
-        />
+        !hidden && (
+          <Button
+            label="Add update"
+            icon={Plus}
+            onPress={() => navigation.navigate('AddUpdate', { spotId })}
+          />
+        )
       }
     >
       <Timeline key={spotId} history={history} query={query} />

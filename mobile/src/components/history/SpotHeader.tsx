@@ -31,7 +31,7 @@ export function SpotHeader({ history: { spot, summary } }: { history: SpotHistor
         <Banner
           kind="warning"
           title="This spot is hidden"
-          message="It was flagged, so only its author and moderators can see it."
+          message="It was flagged, so only its author and moderators can see it. It takes no updates."
         />
       )}
       <Column>

@@ -35,7 +35,11 @@ function Preview({ spotId, from, alone }: { spotId: string; from?: Point; alone:
       <SpotGlance spot={spot} facts={facts.filter(Boolean).join(' · ')} onPress={openHistory} />
       <ButtonPair
         other={{ label: 'History', onPress: openHistory }}
-        main={{ label: 'Add update', onPress: () => navigation.navigate('AddUpdate', params) }}
+        main={{
+          label: 'Add update',
+          disabled: spot.hidden,
+          onPress: () => navigation.navigate('AddUpdate', params),
+        }}
       />
     </Column>
   );

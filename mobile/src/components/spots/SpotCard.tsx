@@ -30,6 +30,7 @@ export function SpotCard({ spot, facts }: { spot: ShownSpot; facts: SpotFacts })
           compact
           variant="secondary"
           label="Update"
+          disabled={spot.hidden}
           onPress={() => navigation.navigate('AddUpdate', params)}
         />
       </Row>
