@@ -44,7 +44,7 @@ test('Rankings show the top 50, one’s own place outside it, guilds and earlier
   await expect(row('deleted user, 1st · 10 points')).toBeVisible();
 
   await phone.airplaneMode(true);
-  await choice('April').click();
+  await choice('Apr').click();
   await expect(phone.text('This needs a connection')).toBeVisible();
   await phone.airplaneMode(false);
   await expect(phone.text('Nobody earned points in this month')).toBeVisible();

@@ -36,13 +36,21 @@ const test = base.extend({
   },
 });
 
-test.use({ viewport: { width: 1280, height: 900 } });
+// With reduced motion, Reanimated's development build logs a notice of its own.
+test.use({
+  viewport: { width: 1280, height: 900 },
+  contextOptions: { reducedMotion: 'no-preference' },
+});
 
 test('npm run dev shows the demo town to a test login, whose code arrives in the panel', async ({
   page,
   startDev,
 }) => {
   test.slow();
+  const complaints = [];
+  page.on('console', message => {
+    if (['warning', 'error'].includes(message.type())) complaints.push(message.text());
+  });
   const dev = await startDev();
   await page.goto(dev.url);
   const app = page.frameLocator('iframe');
@@ -63,6 +71,8 @@ test('npm run dev shows the demo town to a test login, whose code arrives in the
   await page.reload();
   await expect(page.getByLabel('Airplane mode')).toBeChecked();
   await expect(app.getByText(/offline|no connection/i).first()).toBeVisible();
+
+  expect(complaints).toEqual([]);
 
   await dev.interrupt();
   await expect(page.getByRole('alert')).toContainText('The server has stopped');

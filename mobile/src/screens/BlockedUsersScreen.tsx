@@ -1,5 +1,6 @@
 import type { Person } from '@tidyround/core';
 import Ban from 'lucide-react-native/icons/ban';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Avatar } from '../components/common/Avatar';
 import { Button } from '../components/common/Button';
@@ -8,14 +9,15 @@ import { Row } from '../components/common/Layout';
 import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
 import { useBlockCommand, useBlockedUsers } from '../hooks/useBlocks';
+import { space } from '../styles/metrics';
 
 function BlockedUser({ user }: { user: Person }) {
   const { setBlocked, busy } = useBlockCommand();
   return (
     <Card divided>
-      <Row>
-        <Avatar username={user.username} size={32} />
-        <Row grow>
+      <Row wrap gap="none" style={styles.row}>
+        <Row style={styles.person}>
+          <Avatar username={user.username} size={32} />
           <AppText variant="strong">{user.username}</AppText>
         </Row>
         <Button
@@ -53,3 +55,8 @@ export function BlockedUsersScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  person: { flexGrow: 1, flexShrink: 1, paddingVertical: space.s },
+});

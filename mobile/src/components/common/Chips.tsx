@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { radius, space } from '../../styles/metrics';
+import { radius, space, TEXT_GROWTH } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
@@ -32,7 +32,7 @@ export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: Chip
     >
       <Row gap="xs" style={[styles.chip, selected && styles.selected]}>
         {glyph && <Glyph icon={glyph} tone={tone} size={16} />}
-        <AppText variant="label" tone={tone}>
+        <AppText variant="label" tone={tone} maxFontSizeMultiplier={TEXT_GROWTH.button}>
           {label}
         </AppText>
       </Row>

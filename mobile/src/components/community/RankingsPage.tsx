@@ -51,7 +51,7 @@ export function RankingsPage(frame: Omit<ScreenFrameProps, 'children'>) {
       <Column gap="none">
         <Chips
           label="Month"
-          options={months.map(value => ({ value, label: formatMonth(value, 'MMMM') }))}
+          options={months.map(value => ({ value, label: formatMonth(value, 'MMM') }))}
           value={month}
           onChange={choose}
         />

@@ -1,6 +1,7 @@
 import { boundsAround, formatCoordinates } from '@tidyround/core';
 import { regionById } from '@tidyround/core/regions';
 import MapIcon from 'lucide-react-native/icons/map';
+import { StyleSheet } from 'react-native';
 import { useLocationMode } from '../../hooks/useLocationMode';
 import { useShowOnMap } from '../../hooks/useMapRequests';
 import type { ShownSpot } from '../../offline/shown';
@@ -13,28 +14,31 @@ const STREETS_AROUND_M = 150;
 
 /** Where a spot is, and since when it has been known. */
 export function SpotPlace({ spot, now }: { spot: ShownSpot; now: Date }) {
-  const hasMap = useLocationMode().mode === 'device';
+  const hasMap = useLocationMode().mode === 'device' && !spot.hidden;
   const showOnMap = useShowOnMap();
   const created = !spot.pinOnly && `Created ${formatDate(spot.created_at, now)}`;
   const origin = [regionById(spot.region_id)?.name, created].filter(Boolean).join(' · ');
   return (
-    <Row>
-      <Column grow gap="none">
-        {origin ? <AppText variant="secondary">{origin}</AppText> : null}
+    <Column gap="none">
+      {origin ? <AppText variant="secondary">{origin}</AppText> : null}
+      <Row spread>
         <AppText variant="secondary" selectable>
           {formatCoordinates(spot)}
         </AppText>
-      </Column>
-      {hasMap && (
-        <Button
-          compact
-          variant="link"
-          icon={MapIcon}
-          label="Map"
-          spokenLabel="Show on map"
-          onPress={() => showOnMap(boundsAround(spot, STREETS_AROUND_M))}
-        />
-      )}
-    </Row>
+        {hasMap && (
+          <Button
+            compact
+            variant="link"
+            icon={MapIcon}
+            label="Map"
+            spokenLabel="Show on map"
+            onPress={() => showOnMap(boundsAround(spot, STREETS_AROUND_M))}
+            style={styles.link}
+          />
+        )}
+      </Row>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ link: { marginVertical: -12, marginRight: -8 } });

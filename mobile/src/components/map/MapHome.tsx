@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/context';
 import { useHomeMap } from '../../hooks/useHomeMap';
@@ -24,10 +25,12 @@ export function MapHome() {
   const home = useHomeMap();
   const { nearMe, preview } = home;
   const top = insets.top + space.s;
+  // Large text stacks the buttons, and the map's logo has to stay in sight above them.
+  const [buttonsHeight, setButtonsHeight] = useState(TARGET);
 
   return (
     <View style={styles.screen}>
-      <Map {...home.props} padding={{ top: top + TARGET, bottom: space.l + TARGET }} />
+      <Map {...home.props} padding={{ top: top + TARGET, bottom: space.l + buttonsHeight }} />
       <Column style={[styles.top, { top }]}>
         <Row style={styles.passThrough}>
           <RegionChip />
@@ -38,7 +41,10 @@ export function MapHome() {
         ) : null}
         <MapStatus query={home.query} />
       </Column>
-      <Row style={styles.bottom}>
+      <Row
+        style={styles.bottom}
+        onLayout={event => setButtonsHeight(event.nativeEvent.layout.height)}
+      >
         <MapButton label="Near me" icon={LocateFixed} busy={nearMe.locating} onPress={nearMe.go} />
         <MapButton
           label="List"

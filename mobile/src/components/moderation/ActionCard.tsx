@@ -23,10 +23,10 @@ export function ActionCard({ taken }: { taken: RecordedAction }) {
       </Column>
       <TargetSummary target={taken} />
       {action === 'hide' && preview.hidden && (
-        <Button label="Restore" variant="secondary" compact {...buttonFor('restore')} />
+        <Button label="Restore" variant="secondary" {...buttonFor('restore')} />
       )}
       {action === 'suspend' && preview.author?.suspended && (
-        <Button label="Unsuspend" variant="secondary" compact {...buttonFor('unsuspend')} />
+        <Button label="Unsuspend" variant="secondary" {...buttonFor('unsuspend')} />
       )}
     </Card>
   );

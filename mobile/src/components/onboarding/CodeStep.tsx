@@ -8,6 +8,9 @@ import { Greeting } from './Greeting';
 
 export function CodeStep({ sentTo, onBack }: { sentTo: CodeRequest; onBack(): void }) {
   const form = useCodeForm(sentTo);
+  const life = form.isSpent
+    ? 'That code no longer works.'
+    : `It works for ${SIGN_IN_CODE.lifeMinutes} minutes.`;
   const signIn = { label: 'Sign in', onPress: form.submit };
   const sendAgain = { label: 'Send a new code', onPress: form.sendAgain };
   return (
@@ -17,7 +20,7 @@ export function CodeStep({ sentTo, onBack }: { sentTo: CodeRequest; onBack(): vo
     >
       <Greeting
         title="Enter your code"
-        message={`We sent it to ${sentTo.email ?? sentTo.phone}. It works for ${SIGN_IN_CODE.lifeMinutes} minutes.`}
+        message={`We sent it to ${sentTo.email ?? sentTo.phone}. ${life}`}
       >
         <FormField
           control={form.control}
