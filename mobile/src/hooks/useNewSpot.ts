@@ -12,10 +12,10 @@ export type NewSpotFlow = ReturnType<typeof useNewSpot>;
 /** A new report, from its pin to the outbox or to the history that it belongs in. */
 export function useNewSpot({ navigation }: ScreenProps<'NewSpot'>) {
   const { draft, change, clear } = useNewSpotDraft();
-  const { queueSpot, wasQueued } = useOutbox();
+  const { queueSpot } = useOutbox();
   const confirm = useConfirm();
 
-  const [resumed, setResumed] = useState(() => isWorthKeeping(draft) && !wasQueued(draft.id));
+  const [resumed, setResumed] = useState(() => isWorthKeeping(draft));
   const [isCurrent, setCurrent] = useState(resumed);
   const place = isCurrent ? draft.place : null;
   const pin = usePinPlacing(placed => change({ place: placed }));
@@ -27,7 +27,7 @@ export function useNewSpot({ navigation }: ScreenProps<'NewSpot'>) {
 
   const begin = useEffectEvent(() => {
     if (resumed) return;
-    // What is stored is a pin alone, or a sent report that a kill left behind.
+    // What is stored is at most a pin.
     void clear();
     setCurrent(true);
     void pin.moveToDevice();

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import * as commands from '../offline/commands';
 import type { OutboxItem } from '../offline/item';
-import { selectItem, selectItems, wasQueued } from '../offline/outbox';
+import { selectItem, selectItems } from '../offline/outbox';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
 /** Each command resolves once its change is stored. None waits for an item to be sent. */
@@ -11,7 +11,6 @@ export function useOutbox() {
     () => ({
       queueSpot: (report: commands.SpotReport) => dispatch(commands.queueSpot(report)),
       queueUpdate: (report: commands.UpdateReport) => dispatch(commands.queueUpdate(report)),
-      wasQueued: (id: string) => dispatch((_, getState) => wasQueued(getState().outbox, id)),
       edit: (id: string, changes: commands.ItemChanges) => dispatch(commands.edit(id, changes)),
       retry: (...itemIds: string[]) => dispatch(commands.retry(...itemIds)),
       discard: (id: string) => dispatch(commands.discard(id)),

@@ -8,7 +8,6 @@ import {
 } from '../history/draft';
 import { isWorthKeeping } from '../places/draft';
 import { useNewSpotDraft } from './useNewSpotDraft';
-import { useOutbox } from './useOutbox';
 import { useStoredValue } from './useStoredValue';
 
 interface UpdateDraft {
@@ -21,9 +20,8 @@ interface UpdateDraft {
 
 function useRevisitDraft(spotId: string): UpdateDraft {
   const { clock, newId } = useDevice();
-  const { wasQueued } = useOutbox();
   const [stored, store] = useStoredValue(UPDATE_DRAFT_PREFIX + spotId, updateDraftSchema);
-  const [resumed] = useState(() => (stored && !wasQueued(stored.id) ? stored : undefined));
+  const [resumed] = useState(stored);
   const [freshId] = useState(newId);
   // A resumed draft keeps its id only until it changes. Had it gone out long ago, the server would
   // take the new words for a repeat and drop them.

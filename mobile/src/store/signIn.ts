@@ -23,7 +23,7 @@ import type { Job } from './jobs';
 import { SETTINGS_KEY, settingsChanged, settingsFormat } from './settings';
 import { expireSignIn } from './signOut';
 import type { Thunk } from './types';
-import { readValues } from './values';
+import { dropQueuedDrafts, readValues } from './values';
 
 function openAccount(profile: Profile): Thunk {
   return (dispatch, _, { storage, inTurn, stamp }) =>
@@ -35,6 +35,7 @@ function openAccount(profile: Profile): Thunk {
         readValues(account),
       ]);
       dispatch(accountOpened({ profile, outbox, cache, values }));
+      dispatch(dropQueuedDrafts());
     });
 }
 

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../device/storage';
 import { readRecords, recordFormat, storageUnder } from '../lib/records';
+import { wasQueued } from '../offline/outbox';
 import { accountClosed, accountOpened, withAccountStorage } from './account';
 import type { Thunk } from './types';
 
@@ -37,5 +38,18 @@ export function storeValue(key: string, value: unknown): Thunk<Promise<boolean>>
       return true;
     });
     return dispatch(write).catch(() => false);
+  };
+}
+
+const formDraft = z.object({ id: z.string() });
+
+/** A kill just after a report was queued leaves its form's draft behind, under the same id. */
+export function dropQueuedDrafts(): Thunk<void> {
+  return (dispatch, getState) => {
+    const { values, outbox } = getState();
+    for (const [key, value] of Object.entries(values)) {
+      const draft = formDraft.safeParse(value).data;
+      if (draft && wasQueued(outbox, draft.id)) void dispatch(storeValue(key, undefined));
+    }
   };
 }

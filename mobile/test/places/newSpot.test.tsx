@@ -163,10 +163,14 @@ test('a kill between queueing a report and clearing its draft neither repeats it
   await screen.findByLabelText('Add update');
   screen.unmount();
 
-  await renderOutdoors({
+  const { device } = await renderOutdoors({
     fix: fixAt(EAST),
     prepare: ({ storage }) => killed.values.forEach((value, key) => storage.values.set(key, value)),
   });
+  // Gone at once, since the outbox remembers only its latest ids.
+  await waitFor(() =>
+    expect([...device.storage.values.keys()].join()).not.toContain('new-spot-draft'),
+  );
   await startAtDevice();
   await press('Continue');
   expect(await screen.findByLabelText('Description')).toHaveDisplayValue('');
