@@ -8,7 +8,7 @@ import { ToastProvider } from './components/common/ToastProvider';
 import { FlagSheetProvider } from './components/moderation/FlagSheetProvider';
 import { DeviceContext } from './device/context';
 import type { DeviceServices } from './device/services';
-import { useAppTheme } from './hooks/useAppTheme';
+import { useAppTheme } from './hooks/account/useAppTheme';
 import { RootStack } from './navigation/RootStack';
 import { StoreProvider } from './store/StoreProvider';
 import { ThemeContext } from './styles/theme';

@@ -143,6 +143,9 @@ test('a returning user goes straight to Home, and sees nothing of the person bef
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await askForCode(phone, 'Ann@Example.org ');
+  await phone.restart();
+  await field(phone, 'Email address').fill('ann@example.org');
+  await phone.tap('I already have a code');
   await enterCode(phone, await server.codeSentTo('ann@example.org'));
   await page.getByRole('tab', { name: 'Saved' }).click();
   await expect(phone.text('Save spots to revisit them.')).toBeVisible();

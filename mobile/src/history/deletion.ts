@@ -1,5 +1,5 @@
 import type { DeletionEffects } from '@tidyround/core';
-import type { Question } from '../hooks/useConfirm';
+import type { Question } from '../hooks/common/useConfirm';
 import { statusLook } from '../styles/statusLook';
 import { countOf } from '../text/counts';
 

@@ -4,9 +4,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useAccount } from '../hooks/useAccount';
-import { useInviteLink } from '../hooks/useInviteLink';
-import { useSettings } from '../hooks/useSettings';
+import { useAccount } from '../hooks/account/useAccount';
+import { useInviteLink } from '../hooks/community/useInviteLink';
+import { useSettings } from '../hooks/account/useSettings';
 import { SetupScreen } from '../screens/SetupScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { UsernameScreen } from '../screens/UsernameScreen';

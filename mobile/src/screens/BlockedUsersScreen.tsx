@@ -8,7 +8,7 @@ import { Card } from '../components/common/Card';
 import { Row } from '../components/common/Layout';
 import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
-import { useBlockCommand, useBlockedUsers } from '../hooks/useBlocks';
+import { useBlockCommand, useBlockedUsers } from '../hooks/moderation/useBlocks';
 import { space } from '../styles/metrics';
 
 function BlockedUser({ user }: { user: Person }) {

@@ -5,8 +5,8 @@ import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
 import { GuildNameField } from '../components/guild/GuildNameField';
-import { useMyGuild } from '../hooks/useGuild';
-import { useGuildNameForm } from '../hooks/useGuildNameForm';
+import { useMyGuild } from '../hooks/community/useGuild';
+import { useGuildNameForm } from '../hooks/community/useGuildNameForm';
 
 export function CreateGuildScreen() {
   const form = useGuildNameForm();

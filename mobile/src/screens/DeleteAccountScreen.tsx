@@ -8,8 +8,8 @@ import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
 import { Screen } from '../components/common/Screen';
 import { Explained } from '../components/onboarding/Explained';
-import { useAccount } from '../hooks/useAccount';
-import { useAccountDeletion } from '../hooks/useAccountDeletion';
+import { useAccount } from '../hooks/account/useAccount';
+import { useAccountDeletion } from '../hooks/account/useAccountDeletion';
 import { countOf } from '../text/counts';
 
 export function DeleteAccountScreen() {

@@ -7,8 +7,8 @@ import { CandidateList } from '../components/newSpot/CandidateList';
 import { DifferentPlaceButton } from '../components/newSpot/DifferentPlaceButton';
 import { MatchesMap } from '../components/newSpot/MatchesMap';
 import { OwnReportCard } from '../components/newSpot/OwnReportCard';
-import { useDuplicateChoice } from '../hooks/useDuplicateChoice';
-import { useLocationMode } from '../hooks/useLocationMode';
+import { useDuplicateChoice } from '../hooks/newSpot/useDuplicateChoice';
+import { useLocationMode } from '../hooks/location/useLocationMode';
 import type { ScreenProps } from '../navigation/routes';
 import { MATCH_QUESTION } from '../places/candidates';
 

@@ -7,9 +7,9 @@ import { Row } from '../components/common/Layout';
 import { NotLoaded } from '../components/common/QueryState';
 import { Screen } from '../components/common/Screen';
 import { StatusBadge } from '../components/common/StatusBadge';
-import { useEditUpdateForm } from '../hooks/useEditUpdateForm';
-import { useNow } from '../hooks/useNow';
-import { useUpdate } from '../hooks/useUpdate';
+import { useEditUpdateForm } from '../hooks/history/useEditUpdateForm';
+import { useNow } from '../hooks/common/useNow';
+import { useUpdate } from '../hooks/history/useUpdate';
 import type { ScreenProps } from '../navigation/routes';
 import { formatDateTime } from '../text/dates';
 

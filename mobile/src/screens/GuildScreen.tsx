@@ -13,9 +13,9 @@ import { GuildIntro } from '../components/guild/GuildIntro';
 import { GuildOverview } from '../components/guild/GuildOverview';
 import { MemberSheet } from '../components/guild/MemberSheet';
 import { SuspendedBanner } from '../components/moderation/SuspendedBanner';
-import type { Loadable } from '../hooks/loadable';
-import { useGuildMonth, useMyGuild } from '../hooks/useGuild';
-import { useIsSuspended } from '../hooks/useIsSuspended';
+import type { Loadable } from '../hooks/common/loadable';
+import { useGuildMonth, useMyGuild } from '../hooks/community/useGuild';
+import { useIsSuspended } from '../hooks/moderation/useIsSuspended';
 
 const PARTS = [
   { label: 'Overview', value: 'overview' },

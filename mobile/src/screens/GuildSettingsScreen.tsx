@@ -9,9 +9,9 @@ import { LinkRow } from '../components/common/LinkRow';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { GuildNameField } from '../components/guild/GuildNameField';
-import { useMyGuild } from '../hooks/useGuild';
-import { useGuildActions } from '../hooks/useGuildActions';
-import { useGuildNameForm } from '../hooks/useGuildNameForm';
+import { useMyGuild } from '../hooks/community/useGuild';
+import { useGuildActions } from '../hooks/community/useGuildActions';
+import { useGuildNameForm } from '../hooks/community/useGuildNameForm';
 
 function OwnerSettings({ guild }: { guild: Guild }) {
   const form = useGuildNameForm(guild.name);

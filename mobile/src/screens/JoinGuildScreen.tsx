@@ -4,8 +4,8 @@ import { Button } from '../components/common/Button';
 import { Field } from '../components/common/Field';
 import { Screen } from '../components/common/Screen';
 import { GuildPreviewCard } from '../components/guild/GuildPreviewCard';
-import { useJoinGuild } from '../hooks/useJoinGuild';
-import { useToast } from '../hooks/useToast';
+import { useJoinGuild } from '../hooks/community/useJoinGuild';
+import { useToast } from '../hooks/common/useToast';
 import type { ScreenProps } from '../navigation/routes';
 
 function Obstacle({ presentGuild, otherProblem, isFull }: ReturnType<typeof useJoinGuild>) {

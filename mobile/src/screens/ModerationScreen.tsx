@@ -6,7 +6,7 @@ import { Screen } from '../components/common/Screen';
 import { Segments } from '../components/common/Segments';
 import { ActionCard } from '../components/moderation/ActionCard';
 import { FlaggedCard } from '../components/moderation/FlaggedCard';
-import { useFlagQueue, useRecentActions } from '../hooks/useModeration';
+import { useFlagQueue, useRecentActions } from '../hooks/moderation/useModeration';
 
 function OpenFlags() {
   return (

@@ -1,6 +1,6 @@
 import { DetailsStep } from '../components/newSpot/DetailsStep';
 import { PlaceStep } from '../components/newSpot/PlaceStep';
-import { useNewSpot } from '../hooks/useNewSpot';
+import { useNewSpot } from '../hooks/newSpot/useNewSpot';
 import type { ScreenProps } from '../navigation/routes';
 
 export function NewSpotScreen(props: ScreenProps<'NewSpot'>) {

@@ -9,9 +9,9 @@ import { Screen } from '../components/common/Screen';
 import { StatusButtons } from '../components/history/StatusButtons';
 import { PhotoCheckSheet } from '../components/photos/PhotoCheckSheet';
 import { PhotoField } from '../components/photos/PhotoField';
-import { useOutboxItem } from '../hooks/useOutbox';
-import { useOutboxEditForm } from '../hooks/useOutboxEditForm';
-import { usePhotoCheck } from '../hooks/usePhotoCheck';
+import { useOutboxItem } from '../hooks/outbox/useOutbox';
+import { useOutboxEditForm } from '../hooks/outbox/useOutboxEditForm';
+import { usePhotoCheck } from '../hooks/photos/usePhotoCheck';
 import type { ScreenProps } from '../navigation/routes';
 import type { OutboxItem } from '../offline/item';
 

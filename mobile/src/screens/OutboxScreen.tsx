@@ -5,8 +5,8 @@ import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
 import { SuspendedBanner } from '../components/moderation/SuspendedBanner';
 import { OutboxCard } from '../components/outbox/OutboxCard';
-import { useOutboxActions } from '../hooks/useOutboxActions';
-import { useOutboxList } from '../hooks/useOutboxList';
+import { useOutboxActions } from '../hooks/outbox/useOutboxActions';
+import { useOutboxList } from '../hooks/outbox/useOutboxList';
 import { countOf } from '../text/counts';
 
 export function OutboxScreen() {

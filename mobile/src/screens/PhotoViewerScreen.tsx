@@ -7,7 +7,7 @@ import { Screen } from '../components/common/Screen';
 import { FlagUpdateButton } from '../components/history/FlagUpdateButton';
 import { PhotoCaption } from '../components/photos/PhotoCaption';
 import { PhotoGallery } from '../components/photos/PhotoGallery';
-import { usePhotoViewer } from '../hooks/usePhotoViewer';
+import { usePhotoViewer } from '../hooks/photos/usePhotoViewer';
 import type { ScreenProps } from '../navigation/routes';
 import { LARGE_TARGET } from '../styles/metrics';
 import { darkTheme, ThemeContext } from '../styles/theme';

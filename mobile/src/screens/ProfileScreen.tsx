@@ -6,9 +6,9 @@ import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
 import { ContributionCard } from '../components/profile/ContributionCard';
 import { ProfileSummary } from '../components/profile/ProfileSummary';
-import { useMyUpdates } from '../hooks/useMyUpdates';
-import { useNow } from '../hooks/useNow';
-import { useProfile } from '../hooks/useProfile';
+import { useMyUpdates } from '../hooks/account/useMyUpdates';
+import { useNow } from '../hooks/common/useNow';
+import { useProfile } from '../hooks/account/useProfile';
 
 export function ProfileScreen() {
   const navigation = useNavigation();

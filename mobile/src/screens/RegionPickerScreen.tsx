@@ -1,8 +1,8 @@
 import { regionById } from '@tidyround/core/regions';
 import { Screen } from '../components/common/Screen';
 import { RegionSearch } from '../components/regions/RegionSearch';
-import { useShowOnMap } from '../hooks/useMapRequests';
-import { useSettings } from '../hooks/useSettings';
+import { useShowOnMap } from '../hooks/spots/useMapRequests';
+import { useSettings } from '../hooks/account/useSettings';
 import type { ScreenProps } from '../navigation/routes';
 
 export function RegionPickerScreen({ navigation, route }: ScreenProps<'RegionPicker'>) {

@@ -4,9 +4,9 @@ import { AppText } from '../components/common/AppText';
 import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
 import { SpotCard } from '../components/spots/SpotCard';
-import { useNow } from '../hooks/useNow';
-import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
-import { useSpotList } from '../hooks/useSpotList';
+import { useNow } from '../hooks/common/useNow';
+import { useRefreshOnReturn } from '../hooks/common/useRefreshOnReturn';
+import { useSpotList } from '../hooks/spots/useSpotList';
 import { savedFacts } from '../places/spotWords';
 
 export function SavedScreen() {

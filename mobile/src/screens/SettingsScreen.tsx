@@ -8,10 +8,10 @@ import { LinkRow } from '../components/common/LinkRow';
 import { RadioList } from '../components/common/RadioList';
 import { Screen } from '../components/common/Screen';
 import { LocationRefusedBanner } from '../components/regions/LocationRefusedBanner';
-import { useLocationMode } from '../hooks/useLocationMode';
-import { usePublicPages } from '../hooks/usePublicPages';
-import { useSettings } from '../hooks/useSettings';
-import { useSignOut } from '../hooks/useSignOut';
+import { useLocationMode } from '../hooks/location/useLocationMode';
+import { usePublicPages } from '../hooks/account/usePublicPages';
+import { useSettings } from '../hooks/account/useSettings';
+import { useSignOut } from '../hooks/account/useSignOut';
 import type { ScreenProps } from '../navigation/routes';
 
 const MODES = [

@@ -8,7 +8,7 @@ import { Explained } from '../components/onboarding/Explained';
 import { Greeting } from '../components/onboarding/Greeting';
 import { LocationRefusedBanner } from '../components/regions/LocationRefusedBanner';
 import { RegionSearch } from '../components/regions/RegionSearch';
-import { useSetup } from '../hooks/useSetup';
+import { useSetup } from '../hooks/account/useSetup';
 
 export function SetupScreen() {
   const setup = useSetup();

@@ -2,7 +2,7 @@ import type { CodeRequest } from '@tidyround/core';
 import { useState } from 'react';
 import { AddressStep } from '../components/onboarding/AddressStep';
 import { CodeStep } from '../components/onboarding/CodeStep';
-import { useSettings } from '../hooks/useSettings';
+import { useSettings } from '../hooks/account/useSettings';
 
 export function SignInScreen() {
   const { change } = useSettings();

@@ -7,8 +7,8 @@ import { Screen } from '../components/common/Screen';
 import { SpotActions } from '../components/history/SpotActions';
 import { Timeline } from '../components/history/Timeline';
 import { SPOT_GONE } from '../history/story';
-import { useDuplicatePrompt } from '../hooks/useDuplicatePrompt';
-import { useSpotHistory } from '../hooks/useSpotHistory';
+import { useDuplicatePrompt } from '../hooks/newSpot/useDuplicatePrompt';
+import { useSpotHistory } from '../hooks/history/useSpotHistory';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SpotDetailScreen({ route, navigation }: ScreenProps<'SpotDetail'>) {

@@ -3,8 +3,8 @@ import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { Segments } from '../components/common/Segments';
 import { SpotBrowser } from '../components/spots/SpotBrowser';
-import { useChosenRegion } from '../hooks/useChosenRegion';
-import { useLocationMode } from '../hooks/useLocationMode';
+import { useChosenRegion } from '../hooks/location/useChosenRegion';
+import { useLocationMode } from '../hooks/location/useLocationMode';
 import type { ScreenProps } from '../navigation/routes';
 
 const SCOPES = [

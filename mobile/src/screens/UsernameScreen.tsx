@@ -3,7 +3,7 @@ import { Button } from '../components/common/Button';
 import { FormField } from '../components/common/FormField';
 import { Screen } from '../components/common/Screen';
 import { Greeting } from '../components/onboarding/Greeting';
-import { useUsernameForm } from '../hooks/useUsernameForm';
+import { useUsernameForm } from '../hooks/account/useUsernameForm';
 
 const FORMAT = `${USERNAME_LENGTH.min} to ${USERNAME_LENGTH.max} letters, digits or underscores`;
 

@@ -11,8 +11,8 @@ import { Row } from '../components/common/Layout';
 import { Screen } from '../components/common/Screen';
 import { Explained } from '../components/onboarding/Explained';
 import { Greeting } from '../components/onboarding/Greeting';
-import { usePublicPages } from '../hooks/usePublicPages';
-import { useSettings } from '../hooks/useSettings';
+import { usePublicPages } from '../hooks/account/usePublicPages';
+import { useSettings } from '../hooks/account/useSettings';
 
 const RULE_ICONS = { places: Trees, photos: Camera, conduct: HeartHandshake };
 

@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { PHOTO } from '@tidyround/core';
 import { DeviceContext } from '../../src/device/context';
-import { usePhotoCheck } from '../../src/hooks/usePhotoCheck';
+import { usePhotoCheck } from '../../src/hooks/photos/usePhotoCheck';
 
 /** A device whose JPEGs weigh what `bytesAt` says, and which knows every file that it holds. */
 function setUp({ bytesAt = _quality => 1000, ...broken } = {}) {

@@ -1,11 +1,11 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { boundsAround, movedBy } from '@tidyround/core';
-import { useMapSpots } from '../../src/hooks/useMapSpots';
-import { useOutbox } from '../../src/hooks/useOutbox';
-import { useSaveToggle } from '../../src/hooks/useSaveToggle';
-import { useSpotHistory } from '../../src/hooks/useSpotHistory';
-import { useSpotList } from '../../src/hooks/useSpotList';
-import { useSpotsAround } from '../../src/hooks/useSpotsAround';
+import { useMapSpots } from '../../src/hooks/spots/useMapSpots';
+import { useOutbox } from '../../src/hooks/outbox/useOutbox';
+import { useSaveToggle } from '../../src/hooks/spots/useSaveToggle';
+import { useSpotHistory } from '../../src/hooks/history/useSpotHistory';
+import { useSpotList } from '../../src/hooks/spots/useSpotList';
+import { useSpotsAround } from '../../src/hooks/newSpot/useSpotsAround';
 import { refusal, renderAppHook } from '../support/renderApp';
 import { ANN, HERE, NOW, sampleDetail, sampleSpot, sampleUpdate } from '../support/samples';
 

@@ -14,3 +14,6 @@ jest.mock(
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// Metro bundles the sheet's source. In its CommonJS build each worklet captures all of React Native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { radius, space } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { AppText } from './AppText';

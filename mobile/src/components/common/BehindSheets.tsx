@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { useProvided } from '../../hooks/useProvided';
+import { useProvided } from '../../hooks/common/useProvided';
 
 const CountContext = createContext<((change: (open: number) => number) => void) | null>(null);
 const CoveredContext = createContext(false);

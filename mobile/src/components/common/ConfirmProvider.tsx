@@ -1,6 +1,6 @@
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { Modal, ScrollView } from 'react-native';
-import { ConfirmContext, type Question } from '../../hooks/useConfirm';
+import { ConfirmContext, type Question } from '../../hooks/common/useConfirm';
 import { radius, space } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { AppText } from './AppText';

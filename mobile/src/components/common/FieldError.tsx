@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 import { Row } from './Layout';

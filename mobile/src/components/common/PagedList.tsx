@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Loadable, Paged } from '../../hooks/loadable';
-import { useHeldWhileCovered } from '../../hooks/useHeldWhileCovered';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import type { Loadable, Paged } from '../../hooks/common/loadable';
+import { useHeldWhileCovered } from '../../hooks/common/useHeldWhileCovered';
+import { usePullToRefresh } from '../../hooks/common/usePullToRefresh';
 import { space } from '../../styles/metrics';
 import { Button } from './Button';
 import { Notice, type NoticeProps } from './Notice';

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import type { Loadable } from '../../hooks/loadable';
-import { useSettled } from '../../hooks/useSettled';
+import type { Loadable } from '../../hooks/common/loadable';
+import { useSettled } from '../../hooks/common/useSettled';
 import { Notice } from './Notice';
 import { StaleBanner } from './StaleBanner';
 

@@ -1,9 +1,9 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { useBackButton } from '../../hooks/useBackButton';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { useBackButton } from '../../hooks/common/useBackButton';
+import { usePullToRefresh } from '../../hooks/common/usePullToRefresh';
+import { useScreenInsets } from '../../hooks/common/useScreenInsets';
 import { space } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { BehindSheets } from './BehindSheets';

@@ -7,8 +7,8 @@ import BottomSheet, {
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useBackButton } from '../../hooks/useBackButton';
-import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { useBackButton } from '../../hooks/common/useBackButton';
+import { useScreenInsets } from '../../hooks/common/useScreenInsets';
 import { floating, radius, space } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { AppText } from './AppText';

@@ -1,8 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { Loadable } from '../../hooks/loadable';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
+import type { Loadable } from '../../hooks/common/loadable';
+import { useNow } from '../../hooks/common/useNow';
+import { useOnline } from '../../hooks/common/useOnline';
 import { formatAgo } from '../../text/dates';
 import { Banner } from './Banner';
 

@@ -1,6 +1,6 @@
 import type { Rankings } from '@tidyround/core';
-import { useAccount } from '../../hooks/useAccount';
-import { useFlagSheet } from '../../hooks/useFlagSheet';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useFlagSheet } from '../../hooks/moderation/useFlagSheet';
 import { Card } from '../common/Card';
 import { RankRow } from './RankRow';
 

@@ -1,8 +1,8 @@
 import type { Rankings } from '@tidyround/core';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
-import { useNow } from '../../hooks/useNow';
-import { useRankings } from '../../hooks/useRankings';
+import { useNow } from '../../hooks/common/useNow';
+import { useRankings } from '../../hooks/community/useRankings';
 import { formatMonth } from '../../text/dates';
 import { formatMonthEnd } from '../../text/ranks';
 import { AppText } from '../common/AppText';

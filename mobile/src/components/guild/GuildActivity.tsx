@@ -1,6 +1,6 @@
 import Footprints from 'lucide-react-native/icons/footprints';
-import { useGuildActivity } from '../../hooks/useGuild';
-import { useNow } from '../../hooks/useNow';
+import { useGuildActivity } from '../../hooks/community/useGuild';
+import { useNow } from '../../hooks/common/useNow';
 import { PagedList } from '../common/PagedList';
 import { ActivityCard } from './ActivityCard';
 

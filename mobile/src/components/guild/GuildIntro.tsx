@@ -1,7 +1,7 @@
 import { GUILD_SEATS } from '@tidyround/core';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../hooks/useAccount';
-import { useDismissRemoval } from '../../hooks/useGuildActions';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useDismissRemoval } from '../../hooks/community/useGuildActions';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Column } from '../common/Layout';

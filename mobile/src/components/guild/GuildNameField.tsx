@@ -1,5 +1,5 @@
 import { GUILD_NAME_LENGTH } from '@tidyround/core';
-import type { GuildNameForm } from '../../hooks/useGuildNameForm';
+import type { GuildNameForm } from '../../hooks/community/useGuildNameForm';
 import { FormField } from '../common/FormField';
 
 interface GuildNameFieldProps {

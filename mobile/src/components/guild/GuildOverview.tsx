@@ -1,7 +1,7 @@
 import type { Guild, GuildMember, GuildMonth } from '@tidyround/core';
 import LogOut from 'lucide-react-native/icons/log-out';
-import type { Loadable } from '../../hooks/loadable';
-import { useGuildActions } from '../../hooks/useGuildActions';
+import type { Loadable } from '../../hooks/common/loadable';
+import { useGuildActions } from '../../hooks/community/useGuildActions';
 import { formatMonth } from '../../text/dates';
 import { formatStanding } from '../../text/ranks';
 import { Button } from '../common/Button';

@@ -2,7 +2,7 @@ import { formatInviteCode, type Guild, GUILD_SEATS } from '@tidyround/core';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { View } from 'react-native';
-import { useGuildActions } from '../../hooks/useGuildActions';
+import { useGuildActions } from '../../hooks/community/useGuildActions';
 import { radius } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';

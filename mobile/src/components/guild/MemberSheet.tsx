@@ -1,9 +1,9 @@
 import type { Guild, GuildMember } from '@tidyround/core';
 import Flag from 'lucide-react-native/icons/flag';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { useFlagSheet } from '../../hooks/useFlagSheet';
-import { useGuildActions } from '../../hooks/useGuildActions';
-import { useNow } from '../../hooks/useNow';
+import { useFlagSheet } from '../../hooks/moderation/useFlagSheet';
+import { useGuildActions } from '../../hooks/community/useGuildActions';
+import { useNow } from '../../hooks/common/useNow';
 import { formatDate } from '../../text/dates';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import type { Update } from '@tidyround/core';
 import { StyleSheet } from 'react-native';
 import { nameOf } from '../../history/entryWords';
-import { useFlagSheet } from '../../hooks/useFlagSheet';
+import { useFlagSheet } from '../../hooks/moderation/useFlagSheet';
 import { AppText } from '../common/AppText';
 import { Tappable } from '../common/Tappable';
 

@@ -2,8 +2,8 @@ import type { UpdateKind } from '@tidyround/core';
 import Heart from 'lucide-react-native/icons/heart';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { describeAward } from '../../history/awardWords';
-import { useAward } from '../../hooks/useAward';
-import { useNow } from '../../hooks/useNow';
+import { useAward } from '../../hooks/history/useAward';
+import { useNow } from '../../hooks/common/useNow';
 import { Banner } from '../common/Banner';
 
 interface AwardLineProps {

@@ -1,6 +1,6 @@
 import type { Update } from '@tidyround/core';
 import { StyleSheet } from 'react-native';
-import { useBlocks } from '../../hooks/useBlocks';
+import { useBlocks } from '../../hooks/moderation/useBlocks';
 import { formatDate } from '../../text/dates';
 import { Row } from '../common/Layout';
 import { PhotoButton } from '../photos/PhotoButton';

@@ -1,8 +1,8 @@
 import type { Update } from '@tidyround/core';
 import Flag from 'lucide-react-native/icons/flag';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useAccount } from '../../hooks/useAccount';
-import { useFlagSheet } from '../../hooks/useFlagSheet';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useFlagSheet } from '../../hooks/moderation/useFlagSheet';
 import { IconButton } from '../common/IconButton';
 
 interface FlagUpdateButtonProps {

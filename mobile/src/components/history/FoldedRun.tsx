@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet } from 'react-native';
 import { describeRun } from '../../history/entryWords';
 import type { RunRow } from '../../history/timeline';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { space } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Glyph } from '../common/Glyph';

@@ -1,8 +1,8 @@
 import { displayStatus, type Spot } from '@tidyround/core';
 import { StyleSheet } from 'react-native';
 import { lastCheckOf } from '../../history/story';
-import { useNow } from '../../hooks/useNow';
-import { useSpotContent } from '../../hooks/useSpotContent';
+import { useNow } from '../../hooks/common/useNow';
+import { useSpotContent } from '../../hooks/spots/useSpotContent';
 import { space } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

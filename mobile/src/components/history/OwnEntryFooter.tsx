@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useOutboxActions } from '../../hooks/useOutboxActions';
+import { useOutboxActions } from '../../hooks/outbox/useOutboxActions';
 import type { ShownUpdate } from '../../offline/shown';
 import { space } from '../../styles/metrics';
 import { countOf } from '../../text/counts';

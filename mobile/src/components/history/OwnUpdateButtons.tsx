@@ -1,4 +1,4 @@
-import { useUpdateActions } from '../../hooks/useUpdateActions';
+import { useUpdateActions } from '../../hooks/history/useUpdateActions';
 import type { ShownUpdate } from '../../offline/shown';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';

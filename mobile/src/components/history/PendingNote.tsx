@@ -1,4 +1,4 @@
-import { useOutboxItem } from '../../hooks/useOutbox';
+import { useOutboxItem } from '../../hooks/outbox/useOutbox';
 import { AppText } from '../common/AppText';
 import { PendingBadge } from '../outbox/PendingBadge';
 

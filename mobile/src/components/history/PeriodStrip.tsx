@@ -1,7 +1,7 @@
 import type { SpotSummary } from '@tidyround/core';
 import { View } from 'react-native';
 import { legendOf, stretchesOf } from '../../history/periods';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { statusLook } from '../../styles/statusLook';
 import { themedStyles } from '../../styles/theme';
 import { formatDate } from '../../text/dates';

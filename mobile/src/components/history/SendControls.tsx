@@ -1,7 +1,7 @@
 import { Keyboard, StyleSheet } from 'react-native';
-import type { useAddUpdateForm } from '../../hooks/useAddUpdateForm';
-import { useIsSuspended } from '../../hooks/useIsSuspended';
-import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import type { useAddUpdateForm } from '../../hooks/history/useAddUpdateForm';
+import { useIsSuspended } from '../../hooks/moderation/useIsSuspended';
+import { useKeyboardShown } from '../../hooks/common/useKeyboardShown';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';

@@ -1,10 +1,10 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../hooks/useAccount';
-import { useFlagSheet } from '../../hooks/useFlagSheet';
-import { useSaveToggle } from '../../hooks/useSaveToggle';
-import { useFailureToast } from '../../hooks/useToast';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useFlagSheet } from '../../hooks/moderation/useFlagSheet';
+import { useSaveToggle } from '../../hooks/spots/useSaveToggle';
+import { useFailureToast } from '../../hooks/common/useToast';
 import type { SpotHistory } from '../../offline/shown';
 import { Chip } from '../common/Chips';
 import { IconButton } from '../common/IconButton';

@@ -1,8 +1,8 @@
 import { displayStatus } from '@tidyround/core';
 import { StyleSheet } from 'react-native';
 import { lastCheckOf, storyOf } from '../../history/story';
-import { useNow } from '../../hooks/useNow';
-import { useSpotContent } from '../../hooks/useSpotContent';
+import { useNow } from '../../hooks/common/useNow';
+import { useSpotContent } from '../../hooks/spots/useSpotContent';
 import type { PendingState } from '../../offline/item';
 import type { SpotHistory } from '../../offline/shown';
 import { AppText } from '../common/AppText';

@@ -1,8 +1,8 @@
-import type { Loadable } from '../../hooks/loadable';
-import { useSettled } from '../../hooks/useSettled';
+import type { Loadable } from '../../hooks/common/loadable';
+import { useSettled } from '../../hooks/common/useSettled';
 import type { MapView } from '../../offline/views';
 import { NO_SPOTS_YET } from '../../places/spotWords';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/common/useOnline';
 import { Banner } from '../common/Banner';
 import { SLOW_AFTER_MS } from '../common/QueryState';
 import { StaleBanner } from '../common/StaleBanner';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Point } from '@tidyround/core';
 import { SPOT_GONE } from '../../history/story';
-import { useNow } from '../../hooks/useNow';
-import { useSpotHistory } from '../../hooks/useSpotHistory';
+import { useNow } from '../../hooks/common/useNow';
+import { useSpotHistory } from '../../hooks/history/useSpotHistory';
 import { listFacts } from '../../places/spotWords';
 import { Banner } from '../common/Banner';
 import { ButtonPair } from '../common/ButtonPair';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Globe from 'lucide-react-native/icons/globe';
-import { useChosenRegion } from '../../hooks/useChosenRegion';
+import { useChosenRegion } from '../../hooks/location/useChosenRegion';
 import { MapButton } from './MapButton';
 
 export function RegionChip({ flat }: { flat?: boolean }) {

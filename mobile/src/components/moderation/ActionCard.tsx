@@ -1,7 +1,7 @@
 import type { RecordedAction } from '@tidyround/core';
 import { nameOf } from '../../history/entryWords';
-import { useModerate } from '../../hooks/useModeration';
-import { useNow } from '../../hooks/useNow';
+import { useModerate } from '../../hooks/moderation/useModeration';
+import { useNow } from '../../hooks/common/useNow';
 import { formatAgo } from '../../text/dates';
 import { describeAction } from '../../text/moderation';
 import { AppText } from '../common/AppText';

@@ -1,9 +1,9 @@
 import { flagReasonSchema, NOTE_LENGTH } from '@tidyround/core';
 import Ban from 'lucide-react-native/icons/ban';
 import { useController } from 'react-hook-form';
-import { useBlockCommand, useBlocks } from '../../hooks/useBlocks';
-import { useFlagForm } from '../../hooks/useFlagForm';
-import type { FlagSubject } from '../../hooks/useFlagSheet';
+import { useBlockCommand, useBlocks } from '../../hooks/moderation/useBlocks';
+import { useFlagForm } from '../../hooks/moderation/useFlagForm';
+import type { FlagSubject } from '../../hooks/moderation/useFlagSheet';
 import { REASON_WORDS } from '../../text/moderation';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';

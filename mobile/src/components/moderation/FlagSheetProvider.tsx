@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { useAccount } from '../../hooks/useAccount';
-import { useBlockedUsers } from '../../hooks/useBlocks';
-import { FlagSheetContext, type FlagSubject } from '../../hooks/useFlagSheet';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useBlockedUsers } from '../../hooks/moderation/useBlocks';
+import { FlagSheetContext, type FlagSubject } from '../../hooks/moderation/useFlagSheet';
 import { FlagSheet } from './FlagSheet';
 
 function KeepBlocksCurrent() {

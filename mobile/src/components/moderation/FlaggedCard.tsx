@@ -2,8 +2,8 @@ import { flagReasonSchema, PRIVACY_REASONS, type FlaggedTarget } from '@tidyroun
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { StyleSheet } from 'react-native';
 import { nameOf } from '../../history/entryWords';
-import { useModerate } from '../../hooks/useModeration';
-import { useNow } from '../../hooks/useNow';
+import { useModerate } from '../../hooks/moderation/useModeration';
+import { useNow } from '../../hooks/common/useNow';
 import { countOf } from '../../text/counts';
 import { formatAgo } from '../../text/dates';
 import { REASON_WORDS } from '../../text/moderation';

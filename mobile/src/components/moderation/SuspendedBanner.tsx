@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { useIsSuspended } from '../../hooks/useIsSuspended';
-import { useServerConfig } from '../../hooks/useServerConfig';
+import { useIsSuspended } from '../../hooks/moderation/useIsSuspended';
+import { useServerConfig } from '../../hooks/account/useServerConfig';
 import { Banner } from '../common/Banner';
 
 interface SuspendedBannerProps {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import { nameOf } from '../../history/entryWords';
-import type { PreviewedTarget } from '../../hooks/useModeration';
+import type { PreviewedTarget } from '../../hooks/moderation/useModeration';
 import { TARGET_WORDS } from '../../text/moderation';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';

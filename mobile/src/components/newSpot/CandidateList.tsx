@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useNow } from '../../hooks/useNow';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import { useNow } from '../../hooks/common/useNow';
 import { type Candidate, joinLabel } from '../../places/candidates';
 import { radius, space, TARGET } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';

@@ -2,7 +2,7 @@ import { DUPLICATE_RADIUS_M } from '@tidyround/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Search from 'lucide-react-native/icons/search';
-import type { PlaceCheck } from '../../hooks/usePlaceCheck';
+import type { PlaceCheck } from '../../hooks/newSpot/usePlaceCheck';
 import { Banner } from '../common/Banner';
 
 /** How far the search for duplicates has got. Nobody has to wait for it: it runs again on sending. */

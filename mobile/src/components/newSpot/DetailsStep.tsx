@@ -1,8 +1,8 @@
 import { DESCRIPTION_LENGTH, DUPLICATE_RADIUS_M } from '@tidyround/core';
-import { useIsSuspended } from '../../hooks/useIsSuspended';
-import type { NewSpotFlow } from '../../hooks/useNewSpot';
-import { useNewSpotForm } from '../../hooks/useNewSpotForm';
-import { usePhotoCheck } from '../../hooks/usePhotoCheck';
+import { useIsSuspended } from '../../hooks/moderation/useIsSuspended';
+import type { NewSpotFlow } from '../../hooks/newSpot/useNewSpot';
+import { useNewSpotForm } from '../../hooks/newSpot/useNewSpotForm';
+import { usePhotoCheck } from '../../hooks/photos/usePhotoCheck';
 import { OUTSIDE_REGIONS } from '../../places/placeWords';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';

@@ -1,5 +1,5 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import type { NewSpotFlow } from '../../hooks/useNewSpot';
+import type { NewSpotFlow } from '../../hooks/newSpot/useNewSpot';
 import { leftBehind } from '../../places/placeWords';
 import { Banner } from '../common/Banner';
 

@@ -1,7 +1,7 @@
 import { DUPLICATE_RADIUS_M, type Point } from '@tidyround/core';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/context';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import type { Candidate } from '../../places/candidates';
 import { placingView } from '../../places/framing';
 import { pinsAround } from '../../places/markers';

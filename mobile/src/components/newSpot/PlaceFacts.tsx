@@ -1,7 +1,7 @@
 import { formatCoordinates } from '@tidyround/core';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet } from 'react-native';
-import type { NewSpotFlow } from '../../hooks/useNewSpot';
+import type { NewSpotFlow } from '../../hooks/newSpot/useNewSpot';
 import { originOf, regionWords } from '../../places/placeWords';
 import { AppText } from '../common/AppText';
 import { Glyph } from '../common/Glyph';

@@ -3,7 +3,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { NewSpotFlow } from '../../hooks/useNewSpot';
+import type { NewSpotFlow } from '../../hooks/newSpot/useNewSpot';
 import { MATCH_QUESTION } from '../../places/candidates';
 import { space } from '../../styles/metrics';
 import { AppText } from '../common/AppText';

@@ -1,4 +1,4 @@
-import type { NewSpotFlow } from '../../hooks/useNewSpot';
+import type { NewSpotFlow } from '../../hooks/newSpot/useNewSpot';
 import { doubtOf } from '../../places/candidates';
 import { OUTSIDE_REGIONS } from '../../places/placeWords';
 import { NO_POSITION } from '../../places/spotWords';

@@ -1,8 +1,9 @@
 import { type CodeRequest, SIGN_IN_CODE } from '@tidyround/core';
-import { useAddressForm } from '../../hooks/useAddressForm';
+import { useAddressForm } from '../../hooks/account/useAddressForm';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { FormField } from '../common/FormField';
+import { Column } from '../common/Layout';
 import { Screen } from '../common/Screen';
 import { Greeting } from './Greeting';
 
@@ -54,7 +55,10 @@ export function AddressStep({ earlier, onSent, onBack }: AddressStepProps) {
           enterKeyHint="send"
           onSubmitEditing={form.submit}
         />
-        {form.smsEnabled && <Button variant="link" label={other} onPress={form.switchChannel} />}
+        <Column gap="none">
+          {form.smsEnabled && <Button variant="link" label={other} onPress={form.switchChannel} />}
+          <Button variant="link" label="I already have a code" onPress={form.skipSending} />
+        </Column>
       </Greeting>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { type CodeRequest, SIGN_IN_CODE } from '@tidyround/core';
 import { StyleSheet } from 'react-native';
-import { useCodeForm } from '../../hooks/useCodeForm';
+import { useCodeForm } from '../../hooks/account/useCodeForm';
 import { Button } from '../common/Button';
 import { FormField } from '../common/FormField';
 import { Screen } from '../common/Screen';

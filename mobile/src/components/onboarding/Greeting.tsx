@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import { useKeyboardShown } from '../../hooks/common/useKeyboardShown';
 import { space } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';

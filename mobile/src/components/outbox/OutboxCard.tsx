@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useBlocks } from '../../hooks/useBlocks';
-import { useNow } from '../../hooks/useNow';
-import { useOutboxActions } from '../../hooks/useOutboxActions';
-import type { OutboxRow } from '../../hooks/useOutboxList';
+import { useBlocks } from '../../hooks/moderation/useBlocks';
+import { useNow } from '../../hooks/common/useNow';
+import { useOutboxActions } from '../../hooks/outbox/useOutboxActions';
+import type { OutboxRow } from '../../hooks/outbox/useOutboxList';
 import { statusLook } from '../../styles/statusLook';
 import { formatAgo } from '../../text/dates';
 import { AppText } from '../common/AppText';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useOutboxItems } from '../../hooks/useOutbox';
+import { useOutboxItems } from '../../hooks/outbox/useOutbox';
 import type { PendingState } from '../../offline/item';
 import { radius } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';

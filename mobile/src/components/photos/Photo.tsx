@@ -2,7 +2,7 @@ import type { PhotoSize } from '@tidyround/core';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import { radius } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { Glyph } from '../common/Glyph';

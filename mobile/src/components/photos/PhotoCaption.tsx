@@ -1,5 +1,5 @@
 import { nameOf } from '../../history/entryWords';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import type { ShownUpdate } from '../../offline/shown';
 import { formatDateTime } from '../../text/dates';
 import { AppText } from '../common/AppText';

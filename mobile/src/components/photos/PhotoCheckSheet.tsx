@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Image, useWindowDimensions } from 'react-native';
 import type { PhotoOrigin } from '../../device/photos';
-import type { PhotoCheck } from '../../hooks/usePhotoCheck';
+import type { PhotoCheck } from '../../hooks/photos/usePhotoCheck';
 import { PHOTO_PROBLEMS, type PhotoProblem } from '../../photos/problems';
 import { radius } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';

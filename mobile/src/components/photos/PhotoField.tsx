@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
-import type { PhotoCheck } from '../../hooks/usePhotoCheck';
+import type { PhotoCheck } from '../../hooks/photos/usePhotoCheck';
 import { space } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

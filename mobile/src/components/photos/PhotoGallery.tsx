@@ -9,7 +9,7 @@ import {
   type Size,
   useImageResolution,
 } from 'react-native-zoom-toolkit';
-import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import { Column } from '../common/Layout';
 import { Notice } from '../common/Notice';
 

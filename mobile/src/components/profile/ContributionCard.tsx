@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Activity } from '@tidyround/core';
 import { StyleSheet } from 'react-native';
-import { useBlocks } from '../../hooks/useBlocks';
+import { useBlocks } from '../../hooks/moderation/useBlocks';
 import { radius } from '../../styles/metrics';
 import { statusLook } from '../../styles/statusLook';
 import { countOf } from '../../text/counts';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import Shield from 'lucide-react-native/icons/shield';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
 import { countOf } from '../../text/counts';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';

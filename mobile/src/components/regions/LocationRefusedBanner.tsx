@@ -1,5 +1,5 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useLocationMode } from '../../hooks/useLocationMode';
+import { useLocationMode } from '../../hooks/location/useLocationMode';
 import { Banner } from '../common/Banner';
 
 /** Shows only after the location permission was refused or withdrawn. */

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRegionSearch } from '../../hooks/useRegionSearch';
+import { useRegionSearch } from '../../hooks/location/useRegionSearch';
 import { space } from '../../styles/metrics';
 import { Field } from '../common/Field';
 import { Column } from '../common/Layout';

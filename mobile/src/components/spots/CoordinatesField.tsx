@@ -1,6 +1,6 @@
 import { formatCoordinates, type Point, readCoordinates } from '@tidyround/core';
 import { useState } from 'react';
-import { useSettled } from '../../hooks/useSettled';
+import { useSettled } from '../../hooks/common/useSettled';
 import { Field } from '../common/Field';
 
 const TYPING_PAUSE_MS = 800;

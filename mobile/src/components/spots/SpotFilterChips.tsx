@@ -1,6 +1,6 @@
 import { spotStatusSchema } from '@tidyround/core';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import type { SpotFilters } from '../../hooks/useSpotBrowser';
+import type { SpotFilters } from '../../hooks/spots/useSpotBrowser';
 import { statusLook } from '../../styles/statusLook';
 import { Chip, Chips } from '../common/Chips';
 

@@ -1,8 +1,8 @@
 import { displayStatus } from '@tidyround/core';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useNow } from '../../hooks/useNow';
-import { useSpotContent } from '../../hooks/useSpotContent';
+import { useNow } from '../../hooks/common/useNow';
+import { useSpotContent } from '../../hooks/spots/useSpotContent';
 import type { ShownSpot } from '../../offline/shown';
 import { statusWords } from '../../places/spotWords';
 import { AppText } from '../common/AppText';

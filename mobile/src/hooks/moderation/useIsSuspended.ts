@@ -1,0 +1,5 @@
+import { useAccount } from '../account/useAccount';
+
+export function useIsSuspended(): boolean {
+  return useAccount().profile?.suspended ?? false;
+}

@@ -1,7 +1,0 @@
-import { regionById } from '@tidyround/core/regions';
-import { useSettings } from './useSettings';
-
-export function useChosenRegion() {
-  const { region_id } = useSettings().settings;
-  return region_id ? regionById(region_id) : undefined;
-}

@@ -1,5 +1,0 @@
-import { useAccount } from './useAccount';
-
-export function useIsSuspended(): boolean {
-  return useAccount().profile?.suspended ?? false;
-}

@@ -1,8 +1,0 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import { statsApi } from '../lib/stats';
-import { toLoadable } from './loadable';
-import { useRefreshOnReturn } from './useRefreshOnReturn';
-
-export function useStats(regionId: string | undefined) {
-  return useRefreshOnReturn(toLoadable(statsApi.useStatsQuery(regionId ?? skipToken)));
-}
