@@ -1,4 +1,3 @@
-import { regionById } from '@tidyround/core/regions';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
 import { AppText } from '../components/common/AppText';
@@ -8,11 +7,13 @@ import { LinkRow } from '../components/common/LinkRow';
 import { RadioList } from '../components/common/RadioList';
 import { Screen } from '../components/common/Screen';
 import { LocationRefusedBanner } from '../components/regions/LocationRefusedBanner';
-import { useLocationMode } from '../hooks/location/useLocationMode';
 import { usePublicPages } from '../hooks/account/usePublicPages';
 import { useSettings } from '../hooks/account/useSettings';
 import { useSignOut } from '../hooks/account/useSignOut';
+import { useChosenRegion } from '../hooks/location/useChosenRegion';
+import { useLocationMode } from '../hooks/location/useLocationMode';
 import type { ScreenProps } from '../navigation/routes';
+import { regionWords } from '../places/placeWords';
 
 const MODES = [
   { value: 'device', label: 'Use map and location' },
@@ -36,7 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { mode, chooseDevice, chooseManual } = useLocationMode();
   const openPage = usePublicPages();
   const signOut = useSignOut();
-  const region = settings.region_id ? regionById(settings.region_id) : undefined;
+  const region = useChosenRegion();
 
   return (
     <Screen title="Settings">
@@ -51,7 +52,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <LinkRow
           icon={Globe}
           label="Region"
-          detail={region ? `${region.name}, ${region.country_name}` : 'None chosen'}
+          detail={region ? regionWords(region) : 'None chosen'}
           onPress={() => navigation.navigate('RegionPicker')}
         />
       </Card>

@@ -8,6 +8,5 @@ const TYPING_PAUSE_MS = 300;
 
 export function useUsernameCheck(name: string | null): Loadable<UsernameReply> {
   const isTyping = useSettled(name, TYPING_PAUSE_MS) !== name;
-  const check = toLoadable(accountApi.useUsernameQuery(name && !isTyping ? name : skipToken));
-  return { ...check, isFetching: name !== null && (isTyping || check.isFetching) };
+  return toLoadable(accountApi.useUsernameQuery(name && !isTyping ? name : skipToken));
 }
